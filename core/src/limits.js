@@ -1,0 +1,11 @@
+export const MAX_AMOUNT_PAISE = 1_00_00_000_00;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_ADDRESS_LENGTH = 300;
+export const MAX_PREFIX_LENGTH = 6;
+export const MAX_BILL_LINES = 200;
+export const MAX_LINE_QTY = 9_999;
+export const MAX_STOCK_QTY = 1_00_00_000;
+export const MAX_PUSH_ITEMS = 500;
+export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
+export const MAX_PULL_ITEMS = 2_000;
