@@ -53,7 +53,7 @@ export function monthGrid(day) {
   const padding = parseISO(from).getDay();
   const length = daysBetween(from, to) + 1;
   return Array.from({ length: Math.ceil((padding + length) / 7) }, (_, week) =>
-    Array.from({ length: 7 }, (_, weekday) => {
+    Array.from({ length: 7 }, (_cell, weekday) => {
       const offset = week * 7 + weekday - padding;
       return offset >= 0 && offset < length ? shiftDay(from, offset) : null;
     }),

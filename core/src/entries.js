@@ -1,0 +1,58 @@
+import { stampAfter } from './dates.js';
+import { originalIdOf } from './ledger.js';
+
+const EDITABLE = ['type', 'amountPaise', 'date', 'note', 'deleted'];
+
+/**
+ * An original entry. `lastWrittenAt` is the newest `createdAt` that this customer already has on
+ * that date: staying after it keeps entries in the order made when the clock steps back.
+ */
+export function newEntry(fields, nowMs, lastWrittenAt) {
+  const { id, customerId, type, amountPaise, date, note = null, billId = null } = fields;
+  const createdAt = stampAfter(lastWrittenAt, nowMs);
+  return {
+    id,
+    revises: null,
+    customerId,
+    type,
+    amountPaise,
+    date,
+    note,
+    billId,
+    createdAt,
+    updatedAt: createdAt,
+    deleted: false,
+  };
+}
+
+/** The entry that edits, deletes or restores `entry`, the version the owner was looking at. */
+export function revisionOf(entry, { id, changes }, nowMs) {
+  const changed = EDITABLE.filter((field) => changes[field] !== undefined);
+  return {
+    ...entry,
+    ...Object.fromEntries(changed.map((field) => [field, changes[field]])),
+    id,
+    revises: originalIdOf(entry),
+    updatedAt: stampAfter(entry.updatedAt, nowMs),
+  };
+}
+
+export const changesAnything = (entry, changes) =>
+  EDITABLE.some((field) => changes[field] !== undefined && changes[field] !== entry[field]);
+
+/** True when a line's amount, kind, date or note was ever changed; deleting alone is no edit. */
+export const wasEdited = ({ current, earlier }) =>
+  earlier.some((version) => changesAnything(current, { ...version, deleted: undefined }));
+
+/** Each version of a line, newest first, with the `event` that made it. */
+export function historyOf({ current, earlier }) {
+  const versions = [...earlier, current];
+  const eventOf = (version, previous) => {
+    if (version.deleted) return 'deleted';
+    if (!version.revises) return 'written';
+    return previous?.deleted ? 'restored' : 'edited';
+  };
+  return versions
+    .map((version, index) => ({ ...version, event: eventOf(version, versions[index - 1]) }))
+    .reverse();
+}

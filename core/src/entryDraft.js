@@ -1,0 +1,63 @@
+import { textUpTo } from './fields.js';
+import { amountOfSum, ERASE, isOperator, pressKey, workingOf } from './keypad.js';
+import { signedPaise } from './ledger.js';
+import { MAX_NOTE_LENGTH } from './limits.js';
+import { checkAmount, rupeesAsTyped } from './money.js';
+
+// A draft is the entry sheet's state: `{ type, sum, date, note }`, and
+//   offered: the sum was put there for the owner, so the next digit starts afresh;
+//   working: the sum that an offered whole rupee replaced;
+//   refusal: why the last key was not taken.
+
+export const blankDraft = (type, date) => ({ type, sum: '', date, note: '' });
+
+export const draftOfEntry = ({ type, amountPaise, date, note }) => ({
+  type,
+  sum: rupeesAsTyped(amountPaise),
+  date,
+  note: note ?? '',
+  offered: true,
+});
+
+export function withKey({ type, sum, date, note, offered }, key) {
+  const startsAfresh = offered && key !== ERASE && !isOperator(key);
+  const { value, error } = pressKey(startsAfresh ? '' : sum, key);
+  return { type, sum: value, date, note, refusal: error };
+}
+
+export const withOffer = ({ type, date, note }, paise, working = null) => ({
+  type,
+  sum: rupeesAsTyped(paise),
+  date,
+  note,
+  offered: true,
+  working,
+});
+
+/** The customer's balance without the entry being edited, if there is one. */
+export const balanceApartFrom = (entry, balancePaise) =>
+  balancePaise - (entry ? signedPaise(entry) : 0);
+
+export const balanceAfter = (draft, balanceBefore) =>
+  balanceBefore + signedPaise({ type: draft.type, amountPaise: amountOfSum(draft.sum).value ?? 0 });
+
+/** The payment that would settle the customer, or null when there is none to offer. */
+export const fullBalanceOffer = (draft, balanceBefore) =>
+  (draft.type === 'payment' && checkAmount(balanceBefore).value) || null;
+
+export const parseNote = textUpTo(MAX_NOTE_LENGTH, 'note_too_long');
+
+/** Gives `{ value }`, the fields of an entry, or `{ error }`. */
+export function readDraft(draft) {
+  const amount = amountOfSum(draft.sum);
+  const note = parseNote(draft.note);
+  if (amount.error || note.error) return { error: amount.error ?? note.error };
+  return {
+    value: {
+      type: draft.type,
+      amountPaise: amount.value,
+      date: draft.date,
+      note: note.value || draft.working || workingOf(draft.sum),
+    },
+  };
+}
