@@ -1,0 +1,23 @@
+import { ownServerAddress } from './ownServer';
+
+const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
+
+function urlOf(address) {
+  try {
+    return new URL(address);
+  } catch {
+    return null;
+  }
+}
+
+/** Where the API is. Gives `{ value }`, or `{ error }` when this build has no safe address. */
+export function apiAddress() {
+  const address = process.env.EXPO_PUBLIC_API_URL?.trim() || ownServerAddress();
+  if (!address) return { error: 'api_address_missing' };
+  const url = urlOf(address);
+  if (!['http:', 'https:'].includes(url?.protocol)) return { error: 'api_address_invalid' };
+  if (!__DEV__ && url.protocol === 'http:' && !LOOPBACK.test(url.hostname)) {
+    return { error: 'api_address_not_https' };
+  }
+  return { value: `${url.origin}${url.pathname}`.replace(/\/+$/, '') };
+}
