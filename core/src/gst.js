@@ -1,5 +1,6 @@
 import { divideHalfUp } from './decimal.js';
 import { toThousandths } from './quantity.js';
+import { stateTaxName } from './states.js';
 
 export const GST_RATES = [0, 0.25, 3, 5, 12, 18, 28];
 
@@ -46,4 +47,15 @@ export function invoiceNumber(prefix, fy, seq) {
     readable.find((number) => number.length <= MAX_INVOICE_NUMBER_LENGTH) ??
     `${prefix}${joinedYears}${serial}`
   );
+}
+
+/** The tax of a GST bill as it is printed: `{ name, paise }` for IGST, or for CGST and its twin. */
+export function taxLinesOf(sums, sellerStateCode, buyerStateCode) {
+  if (isInterState(sellerStateCode, buyerStateCode)) {
+    return [{ name: 'IGST', paise: sums.igstPaise }];
+  }
+  return [
+    { name: 'CGST', paise: sums.cgstPaise },
+    { name: stateTaxName(sellerStateCode), paise: sums.sgstPaise },
+  ];
 }

@@ -13,18 +13,11 @@ Notifications.setNotificationHandler({
   }),
 });
 
-const isAllowed = ({ granted, ios }) =>
-  granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
-
-/** True when notifications may be shown. Asks the owner only if they have never been asked. */
-export async function mayNotify() {
-  const permission = await Notifications.getPermissionsAsync();
-  return permission.status === 'undetermined' ? askNotificationPermission() : isAllowed(permission);
+/** True when notifications are permitted. The phone asks the owner if it has no final answer. */
+export async function askNotificationPermission() {
+  const { granted } = await Notifications.requestPermissionsAsync();
+  return granted;
 }
-
-/** Shows the phone's permission question, where it still allows one. True when permitted. */
-export const askNotificationPermission = async () =>
-  isAllowed(await Notifications.requestPermissionsAsync());
 
 /** Shows a notification now. `channelName` is what Android's settings call this kind. */
 export async function notify({ title, body, channelName }) {

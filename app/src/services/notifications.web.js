@@ -5,8 +5,6 @@ export const askNotificationPermission = async () =>
   (permission() === 'default' ? await Notification.requestPermission() : permission()) ===
   'granted';
 
-export const mayNotify = askNotificationPermission;
-
 export async function notify({ title, body }) {
   new Notification(title, { body });
 }
