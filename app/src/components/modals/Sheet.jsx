@@ -1,0 +1,158 @@
+import { useEffect, useId, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirm, registerSheet } from '../../stores/feedbackStore';
+import { colors, MAX_SHEET_WIDTH, radius, space } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { ConfirmDialog } from './ConfirmDialog';
+
+// A short rise, not a slide from the edge: a finger already on its way must find its key in place.
+const RISE = { from: 24, duration: 120 };
+// The second half of a double tap on whatever opened the sheet lands on the scrim.
+const SCRIM_DEAF_MS = 400;
+
+/**
+ * A bottom sheet, open for as long as it is mounted. The body scrolls above a pinned `footer`; with
+ * `tall` it fills the screen and is left to a list. While `dirty`, closing asks first.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  actions = [],
+  footer,
+  tall = false,
+  dirty = false,
+  onClose,
+  testID,
+  children,
+}) {
+  const { t } = useTranslation();
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const [openedAt] = useState(Date.now);
+  const [rise] = useState(() => new Animated.Value(RISE.from));
+
+  useEffect(() => registerSheet(id), [id]);
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const rising = Animated.timing(rise, { toValue: 0, duration: RISE.duration, useNativeDriver });
+    rising.start();
+    return () => rising.stop();
+  }, [rise]);
+
+  async function askToClose() {
+    const question = {
+      title: t('common.discardTitle'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepWriting'),
+      tone: 'warning',
+    };
+    if (!dirty || (await confirm(question))) onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={askToClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + space.sm }]}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          style={StyleSheet.absoluteFill}
+          onPress={() => Date.now() - openedAt > SCRIM_DEAF_MS && askToClose()}
+        />
+        <Animated.View
+          testID={testID}
+          style={[
+            styles.sheet,
+            tall && styles.fill,
+            { paddingBottom: insets.bottom + space.md, transform: [{ translateY: rise }] },
+          ]}
+        >
+          <Row gap={0} style={styles.header}>
+            <View style={styles.fill}>
+              <AppText role="heading" variant="h5" numberOfLines={2}>
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="caption" color={colors.muted}>
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            {actions.map((action) => (
+              <IconButton key={action.icon} {...action} />
+            ))}
+            <IconButton
+              testID="sheet-close"
+              icon="close"
+              label={t('common.close')}
+              onPress={askToClose}
+            />
+          </Row>
+          {tall ? (
+            <View style={[styles.fill, styles.body]}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <ConfirmDialog sheetId={id} />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  fill: { flex: 1 },
+  header: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  scroller: { flexGrow: 0 },
+  body: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,53 @@
+import { create } from 'zustand';
+
+const TOAST_MS = 4000;
+const TOAST_WITH_ACTION_MS = 10_000;
+// About the gap between the two taps of a double tap.
+const TAP_SHIELD_MS = 300;
+
+/** `sheets` lists the open sheets, topmost last; `shielded` swallows taps just after one closes. */
+export const useFeedbackStore = create(() => ({
+  toast: null,
+  question: null,
+  sheets: [],
+  shielded: false,
+}));
+
+const { getState, setState } = useFeedbackStore;
+let toastTimer;
+let shieldTimer;
+
+export function hideToast() {
+  clearTimeout(toastTimer);
+  setState({ toast: null });
+}
+
+/** `action` is `{ label, onPress, testID }`. */
+export function showToast({ message, tone = 'success', action }) {
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(hideToast, action ? TOAST_WITH_ACTION_MS : TOAST_MS);
+  setState({ toast: { message, tone, action } });
+}
+
+/** Asks `{ title, message, confirmLabel, cancelLabel, tone, icon }`; resolves to the answer. */
+export function confirm(question) {
+  getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (agreed) => {
+      setState({ question: null });
+      resolve(agreed);
+    };
+    setState({ question: { ...question, answer } });
+  });
+}
+
+/** Notes an open sheet, and gives the call that notes its closing. */
+export function registerSheet(id) {
+  setState({ sheets: [...getState().sheets, id] });
+  return () => {
+    // Otherwise the second half of a double tap on Save would press what lay under the sheet.
+    clearTimeout(shieldTimer);
+    shieldTimer = setTimeout(() => setState({ shielded: false }), TAP_SHIELD_MS);
+    setState({ sheets: getState().sheets.filter((other) => other !== id), shielded: true });
+  };
+}
