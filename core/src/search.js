@@ -1,12 +1,11 @@
 import { MAX_NAME_LENGTH } from './limits.js';
 import { soundPatterns } from './searchSounds.js';
-import { anyDigit } from './searchSpellings.js';
+import { anyDigit, LETTERS } from './searchSpellings.js';
 import { plainDigits, tidyText } from './text.js';
 
 // The query is turned into patterns that names are tested against as they stand. With no index to
 // build, the first keystroke costs no more than any other.
 
-const LETTERS = 'a-z\u00c0-\u024f\u0900-\u0c7f\u200c\u200d';
 const WORD_START = `(?:^|[^${LETTERS}])`;
 const WORD_END = `(?![${LETTERS}])`;
 const QUERY_WORD = /\d+|[^\s!-@[-`{-~‘’“”।]+/g;

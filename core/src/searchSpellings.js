@@ -14,6 +14,7 @@ function rangeOf(first, last) {
   return inEachScript(first).reduce((ranges, from, at) => `${ranges}${from}-${lasts[at]}`, '');
 }
 
+export const LETTERS = `a-zÀ-ɏ${rangeOf('\u0900', '\u0963')}\u0971-\u097f\u200c\u200d`;
 export const VIRAMA = anyOf('्');
 export const SYLLABIC_R = anyOf('ृऋ');
 export const LONG_A = `aa+|${anyOf('ाआ')}`;
