@@ -1,0 +1,68 @@
+import { columnsOf, flag, json, percent, plain, quantity, time } from './columns.js';
+
+const table = (name, fields) => ({ name, columns: columnsOf({ id: plain, ...fields }) });
+
+/** The table of each synced array. Each also has `shopId`, `stamp` and `weight`. */
+export const RECORD_TABLES = {
+  customers: table('customers', {
+    name: plain,
+    phone: plain,
+    createdAt: time,
+    updatedAt: time,
+    deleted: flag,
+  }),
+  categories: table('categories', { name: plain, updatedAt: time }),
+  products: table('products', {
+    name: plain,
+    categoryId: plain,
+    unit: plain,
+    hsn: plain,
+    gstRatePct: percent,
+    purchasePricePaise: plain,
+    salePricePaise: plain,
+    lowStockAt: quantity,
+    updatedAt: time,
+    deleted: flag,
+  }),
+  bills: table('bills', {
+    fy: plain,
+    customerId: plain,
+    paymentMode: plain,
+    isGst: flag,
+    seller: json,
+    buyerName: plain,
+    buyerAddress: plain,
+    buyerStateCode: plain,
+    buyerGstin: plain,
+    taxablePaise: plain,
+    cgstPaise: plain,
+    sgstPaise: plain,
+    igstPaise: plain,
+    totalPaise: plain,
+    status: plain,
+    createdAt: time,
+    updatedAt: time,
+    lines: json,
+    number: plain,
+    seq: plain,
+  }),
+  ledgerEntries: table('ledger_entries', {
+    revises: plain,
+    customerId: plain,
+    type: plain,
+    amountPaise: plain,
+    date: plain,
+    note: plain,
+    billId: plain,
+    createdAt: time,
+    updatedAt: time,
+    deleted: flag,
+  }),
+  stockMoves: table('stock_moves', {
+    productId: plain,
+    delta: quantity,
+    reason: plain,
+    billId: plain,
+    at: time,
+  }),
+};
