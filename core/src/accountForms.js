@@ -1,10 +1,21 @@
 import * as z from 'zod/mini';
 import { typedField } from './fields.js';
-import { parseMobile } from './mobile.js';
+import { formatMobile, parseMobile } from './mobile.js';
 import { plainDigits } from './text.js';
 
 /** The same in every language, as the confirmation of deleting an account. */
 export const DELETE_WORD = 'DELETE';
+
+export const CODE_TRIES = 3;
+
+/** A number being typed, grouped 5+5. Any longer spelling is left as it is, for the parser. */
+export function groupTypedMobile(typed) {
+  const digits = typed.replaceAll(' ', '');
+  return /^\d{0,10}$/.test(digits) ? formatMobile(digits) : typed;
+}
+
+/** "+91 98765 43210". */
+export const formatAccountNumber = (digits) => `+91 ${formatMobile(digits)}`;
 
 // Takes the code alone, spaced or not, or the whole SMS pasted in.
 function parseSignInCode(typed) {

@@ -12,9 +12,7 @@ function urlOf(address) {
 
 /** Where the API is. Gives `{ value }`, or `{ error }` when this build has no safe address. */
 export function apiAddress() {
-  const address = process.env.EXPO_PUBLIC_API_URL?.trim() || ownServerAddress();
-  if (!address) return { error: 'api_address_missing' };
-  const url = urlOf(address);
+  const url = urlOf(process.env.EXPO_PUBLIC_API_URL?.trim() || ownServerAddress());
   if (!['http:', 'https:'].includes(url?.protocol)) return { error: 'api_address_invalid' };
   if (!__DEV__ && url.protocol === 'http:' && !LOOPBACK.test(url.hostname)) {
     return { error: 'api_address_not_https' };
