@@ -41,13 +41,27 @@ export function confirm(question) {
   });
 }
 
+/** Asks whether to leave a form that holds unsaved typing. */
+export const confirmDiscard = (t) =>
+  confirm({
+    title: t('common.discardTitle'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('common.keepWriting'),
+    tone: 'warning',
+  });
+
+/** Keeps the second half of a double tap on Save from pressing what takes the button's place. */
+export function shieldTaps() {
+  clearTimeout(shieldTimer);
+  shieldTimer = setTimeout(() => setState({ shielded: false }), TAP_SHIELD_MS);
+  setState({ shielded: true });
+}
+
 /** Notes an open sheet, and gives the call that notes its closing. */
 export function registerSheet(id) {
   setState({ sheets: [...getState().sheets, id] });
   return () => {
-    // Otherwise the second half of a double tap on Save would press what lay under the sheet.
-    clearTimeout(shieldTimer);
-    shieldTimer = setTimeout(() => setState({ shielded: false }), TAP_SHIELD_MS);
-    setState({ sheets: getState().sheets.filter((other) => other !== id), shielded: true });
+    shieldTaps();
+    setState({ sheets: getState().sheets.filter((other) => other !== id) });
   };
 }
