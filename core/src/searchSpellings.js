@@ -79,4 +79,7 @@ export const UNFINISHED = {
   p: anyOf('फ'),
 };
 
-export const anyDigit = (digit) => `[${digit}${anyOf('०१२३४५६७८९'[digit]).slice(1)}`;
+const INDIAN_ZEROS = [...'०০੦૦୦௦౦೦൦'].map((zero) => zero.charCodeAt(0));
+
+export const anyDigit = (digit) =>
+  `[${digit}${String.fromCharCode(...INDIAN_ZEROS.map((zero) => zero + Number(digit)))}]`;
