@@ -18,7 +18,6 @@ export function startDailyJob({ accounts, codes, sessions }) {
   }
 
   const task = cron.schedule('30 2 * * *', run, { timezone: 'Asia/Kolkata', logger });
-  run();
 
   async function stop() {
     stopping.abort();
@@ -26,5 +25,5 @@ export function startDailyJob({ accounts, codes, sessions }) {
     await lastRun;
   }
 
-  return { task, stop };
+  return { task, firstRun: run(), stop };
 }

@@ -129,6 +129,8 @@ export function planPush(sentItems, { held, prefix, counters }) {
   const items = sentItems.map((item) => ({ ...item }));
   const isRevision = (item) => Number(Boolean(item.record?.revises));
   const originalsFirst = [...items].sort((a, b) => isRevision(a) - isRevision(b));
+  // First of all, so that the parts of an invalid bill get its reason and not missing_parent.
+  rejectWholeBills(items);
   let changed;
   // A bill that falls may have been another item's parent, so what is left is tried again.
   do changed = tryItems(originalsFirst, held);
