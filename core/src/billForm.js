@@ -11,6 +11,7 @@ import {
   MAX_NAME_LENGTH,
 } from './limits.js';
 import { addQuantities, parseLineQuantity } from './quantity.js';
+import { tidyText } from './text.js';
 
 // A "draft" is the bill form as typed. It has one line, `{ productId, typedQty }`, per product.
 // The "counter" is what a draft is read against: `{ shop, productsById }`.
@@ -68,7 +69,10 @@ export function priceDraft(draft, { shop, productsById }) {
     .map((line) => priceLine(line, productsById, isGst));
   const interState = isGst && isInterState(shop.stateCode, draft.buyerStateCode);
   const pricedSums = lines.flatMap((line) => line.sums ?? []);
-  return { isGst, lines, sums: billSums(pricedSums, interState) };
+  const sums = billSums(pricedSums, interState);
+  const buyerMustBeNamed =
+    isGst && (tidyText(draft.buyerGstin) !== '' || sums.totalPaise >= NAMED_BUYER_FROM_PAISE);
+  return { isGst, lines, sums, buyerMustBeNamed };
 }
 
 function linesError({ lines, sums }) {
@@ -77,21 +81,25 @@ function linesError({ lines, sums }) {
   return sums.totalPaise > MAX_AMOUNT_PAISE ? 'bill_too_large' : undefined;
 }
 
-function parseBuyer(draft, { isGst, sums }) {
-  const customerName = draft.customer?.name ?? null;
-  if (!isGst) return { buyerName: { value: customerName } };
+const required = (parsed, error) => (parsed.value === '' ? { error } : parsed);
 
-  const gstin = orBlank((typed) => parseGstin(typed, draft.buyerStateCode))(draft.buyerGstin);
-  const name = orBlank(textUpTo(MAX_NAME_LENGTH, 'name_too_long'))(draft.buyerName);
-  const address = orBlank(textUpTo(MAX_ADDRESS_LENGTH, 'address_too_long'))(draft.buyerAddress);
-  const mustBeNamed = gstin.value !== null || sums.totalPaise >= NAMED_BUYER_FROM_PAISE;
-  const needed = (parsed, error) => (mustBeNamed && parsed.value === null ? { error } : parsed);
-  return {
-    buyerStateCode: { value: draft.buyerStateCode },
-    buyerGstin: gstin,
-    buyerName: needed(name.value === null ? { value: customerName } : name, 'buyer_name_needed'),
-    buyerAddress: needed(address, 'buyer_address_needed'),
-  };
+function parseBuyer(draft, { isGst, buyerMustBeNamed }) {
+  const customerName = draft.customer?.name;
+  const buyer = { buyerName: { value: customerName } };
+  if (isGst) {
+    buyer.buyerStateCode = { value: draft.buyerStateCode };
+    buyer.buyerGstin = orBlank((typed) => parseGstin(typed, draft.buyerStateCode))(
+      draft.buyerGstin,
+    );
+  }
+  if (buyerMustBeNamed) {
+    const typedName = tidyText(draft.buyerName) || (customerName ?? '');
+    const name = textUpTo(MAX_NAME_LENGTH, 'name_too_long')(typedName);
+    const address = textUpTo(MAX_ADDRESS_LENGTH, 'address_too_long')(draft.buyerAddress);
+    buyer.buyerName = required(name, 'buyer_name_needed');
+    buyer.buyerAddress = required(address, 'buyer_address_needed');
+  }
+  return buyer;
 }
 
 const savedLine = (billId, { product, qty, sums }) => ({
@@ -126,7 +134,7 @@ export function parseDraft(draft, counter) {
       paymentMode: draft.paymentMode,
       isGst: priced.isGst,
       seller: { name, address, stateCode, gstin },
-      buyerName: buyer.buyerName.value,
+      buyerName: buyer.buyerName.value ?? null,
       buyerAddress: buyer.buyerAddress?.value ?? null,
       buyerStateCode: buyer.buyerStateCode?.value ?? null,
       buyerGstin: buyer.buyerGstin?.value ?? null,

@@ -1,4 +1,5 @@
 import { compareText } from './ledger.js';
+import { searchByName } from './search.js';
 
 export const isLow = (product) => product.qty <= product.lowStockAt;
 
@@ -19,8 +20,16 @@ export function catalogueOf(products, categories) {
   return {
     products: listed,
     categories: sortedByName(categories.filter(({ id }) => usedIds.has(id))),
+    categoryNames: new Map(categories.map(({ id, name }) => [id, name])),
     productsById: new Map(products.map((product) => [product.id, product])),
   };
+}
+
+/** The products of one category, or of all, whose name or category matches the query. */
+export function findProducts({ products, categoryNames }, { query, categoryId }) {
+  const shelf = products.filter((product) => !categoryId || product.categoryId === categoryId);
+  const textOf = (product) => `${product.name} ${categoryNames.get(product.categoryId) ?? ''}`;
+  return searchByName(shelf, query, { textOf });
 }
 
 /** The products of a bill that are now low and have had no alert today. */

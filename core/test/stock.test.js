@@ -8,7 +8,7 @@ import {
   productOfForm,
 } from '../src/productForm.js';
 import { RECORD_SCHEMAS } from '../src/records.js';
-import { catalogueOf, productsToAlert, withAlerts } from '../src/stock.js';
+import { catalogueOf, findProducts, productsToAlert, withAlerts } from '../src/stock.js';
 import { productNamed, savedBill } from './support/shopCounter.js';
 
 const names = (items) => items.map(({ name }) => name);
@@ -94,6 +94,18 @@ test('the catalogue lists live products, and the categories that hold them, by n
     ],
   );
   assert.deepEqual([names(products), names(categories)], [['atta', 'Tea'], ['Drinks']]);
+});
+
+test('products are found by name, by category and by digits in the name', () => {
+  const catalogue = catalogueOf(
+    [productNamed('Toor', { categoryId: 'dal' }), productNamed('Dalda'), productNamed('555 Soap')],
+    [{ id: 'dal', name: 'Dal' }],
+  );
+  const found = (query, categoryId) => names(findProducts(catalogue, { query, categoryId })).sort();
+  assert.deepEqual(found('dal'), ['Dalda', 'Toor']);
+  assert.deepEqual(found('dal', 'dal'), ['Toor']);
+  assert.deepEqual(found('', 'dal'), ['Toor']);
+  assert.deepEqual(found('555'), ['555 Soap']);
 });
 
 test('a sold product at or under its threshold alerts once a day', () => {

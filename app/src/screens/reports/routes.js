@@ -1,0 +1,4 @@
+import { ReportsScreen } from './ReportsScreen';
+
+export const tabScreen = ReportsScreen;
+export const stackScreens = {};
