@@ -3,7 +3,7 @@ import { orBlank, parseName, typedField } from './fields.js';
 import { isListed } from './ledger.js';
 import { parseMobile } from './mobile.js';
 import { parseAmount } from './money.js';
-import { tidyText } from './text.js';
+import { plainDigits, tidyText } from './text.js';
 
 export const customerFormSchema = z.object({
   name: typedField(parseName),
@@ -27,3 +27,7 @@ export function findRepeat(customers, { id, name, phone }) {
   const sameName = others.find((customer) => customer.name.toLowerCase() === typedName);
   return sameName ? { customer: sameName, field: 'name' } : null;
 }
+
+/** The form's first values after a search that found nobody: digits are a number, not a name. */
+export const fieldsOfSearch = (query) =>
+  /^[\d\s+()-]+$/.test(plainDigits(query)) ? { phone: query } : { name: query };

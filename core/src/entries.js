@@ -40,9 +40,22 @@ export function revisionOf(entry, { id, changes }, nowMs) {
 export const changesAnything = (entry, changes) =>
   EDITABLE.some((field) => changes[field] !== undefined && changes[field] !== entry[field]);
 
-/** True when a line's amount, kind, date or note was ever changed; deleting alone is no edit. */
-export const wasEdited = ({ current, earlier }) =>
-  earlier.some((version) => changesAnything(current, { ...version, deleted: undefined }));
+/**
+ * What a line said before its last edit, as far as that differs: `{ type, amountPaise }`, `date`
+ * or `note`. Null when it was never edited; deleting and restoring alone are no edit.
+ */
+export function previousValues({ current, earlier }) {
+  const before = earlier.findLast((version) =>
+    changesAnything(current, { ...version, deleted: undefined }),
+  );
+  if (!before) return null;
+  const { type, amountPaise, date, note } = before;
+  return {
+    ...(changesAnything(current, { type, amountPaise }) && { type, amountPaise }),
+    ...(date !== current.date && { date }),
+    ...(note !== current.note && { note }),
+  };
+}
 
 /** Each version of a line, newest first, with the `event` that made it. */
 export function historyOf({ current, earlier }) {

@@ -7,7 +7,7 @@ import { checkAmount, rupeesAsTyped } from './money.js';
 // A draft is the entry sheet's state: `{ type, sum, date, note }`, and
 //   offered: the sum was put there for the owner, so the next digit starts afresh;
 //   working: the sum that an offered whole rupee replaced;
-//   refusal: why the last key was not taken.
+//   refusal: why the last key, or Save, was not taken.
 
 export const blankDraft = (type, date) => ({ type, sum: '', date, note: '' });
 
@@ -23,6 +23,17 @@ export function withKey({ type, sum, date, note, offered }, key) {
   const startsAfresh = offered && key !== ERASE && !isOperator(key);
   const { value, error } = pressKey(startsAfresh ? '' : sum, key);
   return { type, sum: value, date, note, refusal: error };
+}
+
+export const withoutSum = ({ type, date, note }) => ({ type, sum: '', date, note });
+
+/** The draft after a Save that its amount did not pass. */
+export const withAmountChecked = (draft) => ({ ...draft, refusal: amountOfSum(draft.sum).error });
+
+/** What to say beside the amount. Zero or less may be a step on the way, so it waits for Save. */
+export function problemWhileTyping({ sum, refusal }) {
+  const { error } = amountOfSum(sum);
+  return refusal ?? (error === 'amount_too_large' ? error : undefined);
 }
 
 export const withOffer = ({ type, date, note }, paise, working = null) => ({

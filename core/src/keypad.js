@@ -1,4 +1,4 @@
-import { divideHalfUp } from './decimal.js';
+import { divideHalfUp, groupIndian } from './decimal.js';
 import { MAX_NOTE_LENGTH } from './limits.js';
 import { checkAmount } from './money.js';
 import { plainDigits } from './text.js';
@@ -70,3 +70,7 @@ export function wholeRupeeOffer(sum) {
   if (!paise || paise % 100 === 0 || !workingOf(sum)) return null;
   return checkAmount(divideHalfUp(paise, 100) * 100).value ?? null;
 }
+
+/** A single number as far as it is typed, grouped: "123456.5" → "1,23,456.5", "12." → "12.". */
+export const groupedNumber = (number) =>
+  number.replace(/^\d*/, (whole) => groupIndian(BigInt(whole)));

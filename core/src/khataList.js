@@ -25,20 +25,18 @@ export const arrangeCustomers = (customers, { sort, filter }) =>
     .filter((customer) => isListed(customer) && passes(customer, filter))
     .sort((a, b) => ORDERS[sort](a, b) || byName(a, b));
 
-/** Each shown customer's row number, to hold a list still with `holdPlaces`. */
-export const placesOf = (arranged) => new Map(arranged.map(({ id }, index) => [id, index]));
-
 /**
- * Today's customers in an earlier arrangement, so that no row moves or leaves under a finger when
- * a balance changes. Those who have newly come into the view follow the rest.
+ * Today's customers in the order of the rows `shown`, so that no row moves or leaves under a finger
+ * when a balance changes. Those who have newly come into the view follow the rest.
  */
-export function holdPlaces(customers, places, view) {
-  const held = new Array(places.size);
-  const newcomers = [];
-  for (const customer of customers) {
-    const place = places.get(customer.id);
-    if (place === undefined) newcomers.push(customer);
-    else if (isListed(customer)) held[place] = customer;
+export function holdPlaces(shown, customers, view) {
+  const unplaced = new Map();
+  for (const customer of customers) unplaced.set(customer.id, customer);
+  const held = [];
+  for (const { id } of shown) {
+    const customer = unplaced.get(id);
+    unplaced.delete(id);
+    if (customer && isListed(customer)) held.push(customer);
   }
-  return [...held.filter(Boolean), ...arrangeCustomers(newcomers, view)];
+  return held.concat(arrangeCustomers([...unplaced.values()], view));
 }

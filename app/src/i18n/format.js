@@ -46,8 +46,8 @@ export function dayInSentence(day, t, today) {
 }
 
 /** "Owes ₹300", "Advance ₹50" or "Settled ₹0". */
-export const balanceText = (paise, t) =>
-  t(`balance.${standingOf(paise)}`, { amount: formatRupees(Math.abs(paise)) });
+export const balanceText = (paise, t, format = formatRupees) =>
+  t(`balance.${standingOf(paise)}`, { amount: format(Math.abs(paise)) });
 
 /** Words for an error code, or for a thrown error that may carry one. */
 export const errorText = (error, t) =>

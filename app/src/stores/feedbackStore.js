@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { i18n } from '../i18n';
+import { errorText } from '../i18n/format';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 10_000;
@@ -27,6 +29,14 @@ export function showToast({ message, tone = 'success', action }) {
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, action ? TOAST_WITH_ACTION_MS : TOAST_MS);
   setState({ toast: { message, tone, action } });
+}
+
+export const showError = (error) =>
+  showToast({ message: errorText(error, i18n.t), tone: 'danger' });
+
+export function showUndoToast(message, undo) {
+  const onPress = () => undo().catch(showError);
+  showToast({ message, action: { testID: 'undo', label: i18n.t('common.undo'), onPress } });
 }
 
 /** Asks `{ title, message, confirmLabel, cancelLabel, tone, icon }`; resolves to the answer. */

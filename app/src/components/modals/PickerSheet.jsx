@@ -1,8 +1,8 @@
 import { searchByName } from '@kirana/core/search';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { SearchBox } from '../ui/SearchBox';
 import { Sheet } from './Sheet';
@@ -24,11 +24,8 @@ export function PickerSheet({ title, items, rowOf, header, onPick, onClose }) {
         onChangeText={setQuery}
       />
       {header?.(query)}
-      <FlashList
+      <List
         data={found}
-        keyExtractor={(item) => item.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyState icon="search" title={t('common.nothingFound')} />}
         renderItem={({ item }) => (
           <ListRow

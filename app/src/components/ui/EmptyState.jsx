@@ -8,7 +8,7 @@ import { IconDisc } from './IconDisc';
 export function EmptyState({ icon, tone, title, hint, action }) {
   return (
     <View style={styles.box}>
-      <IconDisc icon={icon} tone={tone} />
+      {icon && <IconDisc icon={icon} tone={tone} />}
       <AppText variant="h5" align="center">
         {title}
       </AppText>

@@ -1,0 +1,17 @@
+import { FlashList } from '@shopify/flash-list';
+
+const idOf = (item) => item.id;
+// Otherwise the list follows its top row to wherever a sort or a search has moved it.
+const KEEP_OFFSET = { disabled: true };
+
+/** A virtualised list of items with ids, whose rows take the first tap even with a keyboard up. */
+export function List(props) {
+  return (
+    <FlashList
+      keyExtractor={idOf}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      {...props}
+    />
+  );
+}

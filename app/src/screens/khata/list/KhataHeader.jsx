@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuSheet } from '../../../components/modals/MenuSheet';
+import { Header } from '../../../components/navigation/Header';
+import { SyncStatus } from '../../../components/sync/SyncStatus';
+import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
+import { useBookStore } from '../../../stores/bookStore';
+import { showError } from '../../../stores/feedbackStore';
+import { exportKhata } from '../../../stores/khataSharing';
+import { KhataTotal } from './KhataTotal';
+
+export function KhataHeader({ onRefresh }) {
+  const { t } = useTranslation();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const shopName = useBookStore((state) => state.shop?.name);
+  const complete = useBookStore((state) => state.complete);
+  // With the search keyboard up, the total gives its room to the matches.
+  const keyboardShown = useKeyboardShown();
+
+  const menu = [
+    { testID: 'sync-now', icon: 'sync-outline', label: t('khata.syncNow'), onPress: onRefresh },
+    {
+      testID: 'export-khata',
+      icon: 'download-outline',
+      label: t('khata.export'),
+      caption: complete ? null : t('errors.book_incomplete'),
+      disabled: !complete,
+      onPress: () => exportKhata().catch(showError),
+    },
+  ];
+
+  return (
+    <Header
+      title={shopName ?? t('tabs.khata')}
+      subtitle={<SyncStatus />}
+      actions={[
+        {
+          testID: 'khata-menu',
+          icon: 'ellipsis-vertical',
+          label: t('common.more'),
+          onPress: () => setMenuOpen(true),
+        },
+      ]}
+    >
+      {!keyboardShown && <KhataTotal />}
+      {menuOpen && (
+        <MenuSheet title={t('tabs.khata')} items={menu} onClose={() => setMenuOpen(false)} />
+      )}
+    </Header>
+  );
+}
