@@ -2,7 +2,7 @@ import { toStamp } from '@kirana/core/dates';
 import { RECORD_KINDS } from '@kirana/core/records';
 import { create } from 'zustand';
 import { apiAddress } from '../config/apiAddress';
-import { createAccountApi, createSignInApi } from '../lib/endpoints';
+import { ApiError, createAccountApi, createSignInApi } from '../lib/endpoints';
 import { clearDocuments } from '../services/documents/folder';
 import { files } from '../services/files';
 import { keyValue } from '../services/keyValue';
@@ -40,9 +40,9 @@ const whileSignedIn = (owner, step) => inTurn(() => (account === owner ? step() 
 async function orShowFailure(step) {
   try {
     await step();
-  } catch {
+  } catch (error) {
     await closeAccount();
-    show('failed', { reason: 'start_failed' });
+    show('failed', { reason: error?.code === 'format_too_new' ? error.code : 'start_failed' });
   }
 }
 
@@ -154,11 +154,14 @@ const signInApi = () => createSignInApi({ baseUrl: apiAddress().value });
 /** Gives `{ phone, resendAt }`: where the code went, and when another may be asked for. */
 export async function requestCode(phone) {
   const { retryAfterSec } = await signInApi().requestCode(phone);
+  if (!(retryAfterSec >= 0)) throw new ApiError({ code: 'server' });
   return { phone, resendAt: Date.now() + retryAfterSec * 1000 };
 }
 
 export async function signIn(phone, code) {
   const { accountId, token, refreshToken, isNewShop } = await signInApi().verifyCode(phone, code);
+  // A Wi-Fi sign-in page also answers 200.
+  if (!accountId) throw new ApiError({ code: 'server' });
   const session = { accountId, phone, token, refreshToken, isNewShop };
   await inTurn(() =>
     orShowFailure(async () => {

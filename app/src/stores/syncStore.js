@@ -4,25 +4,16 @@ import { watchOnline } from '../services/network';
 import { createSyncEngine } from '../services/sync/engine';
 import { currentBook } from './bookStore';
 
-const AT_REST = { phase: 'idle', lastSyncedAt: null, downloaded: 0, failing: false };
+const AT_REST = { phase: 'idle', lastSyncedAt: null, downloaded: 0, errorCode: null };
 
-/**
- * The state of the signed-in account's sync engine. `failing` outlasts the 'failed' phase while
- * the next try runs, so that the banner does not blink with each retry.
- */
+/** The state of the signed-in account's sync engine. */
 export const useSyncStore = create(() => AT_REST);
 
 let running = null;
 
 export function startSync(engineOptions) {
   const engine = createSyncEngine(engineOptions);
-  function mirror() {
-    const { phase, ...progress } = engine.getState();
-    useSyncStore.setState(({ failing, downloaded }) => {
-      const stillTrying = failing && phase === 'syncing' && progress.downloaded <= downloaded;
-      return { ...progress, phase, failing: phase === 'failed' || stillTrying };
-    });
-  }
+  const mirror = () => useSyncStore.setState(engine.getState());
   const watchers = [
     engine.subscribe(mirror),
     watchOnline((online) => engine.setOnline(online)),

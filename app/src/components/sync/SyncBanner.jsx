@@ -10,15 +10,14 @@ import { Notice } from '../ui/Notice';
 function useTransferNotice() {
   const { t } = useTranslation();
   const complete = useBookStore((book) => book.complete);
-  const failing = useSyncStore((sync) => sync.failing);
-  const offline = useSyncStore((sync) => sync.phase === 'offline');
-  const downloaded = useSyncStore((sync) => sync.downloaded);
+  const { phase, errorCode, downloaded } = useSyncStore();
 
-  if (failing) {
+  if (phase === 'failed') {
+    const problem = complete ? 'sync.failed' : 'sync.downloadFailed';
     return {
       testID: 'sync-failed',
       tone: 'warning',
-      message: t(complete ? 'sync.failed' : 'sync.downloadFailed'),
+      message: t(errorCode === 'storage_full' ? 'sync.noRoom' : problem),
       action: { testID: 'sync-retry', label: t('common.retry'), onPress: syncNow },
     };
   }
@@ -26,9 +25,10 @@ function useTransferNotice() {
   return {
     testID: 'sync-downloading',
     icon: 'cloud-download-outline',
-    message: offline
-      ? t('sync.downloadPaused')
-      : t('sync.downloading', { number: groupIndian(String(downloaded)) }),
+    message:
+      phase === 'offline'
+        ? t('sync.downloadPaused')
+        : t('sync.downloading', { number: groupIndian(String(downloaded)) }),
   };
 }
 

@@ -12,10 +12,13 @@ const ICONS = {
   incomplete: 'cloud-download-outline',
 };
 
-function standingOf({ unsentCount, rejected, complete }) {
-  if (unsentCount > 0) return 'waiting';
-  if (rejected.length > 0) return 'rejected';
-  return complete ? 'saved' : 'incomplete';
+// Rejected changes are unsent too, but waiting will not send them.
+const waitingIn = (book) => book.unsentCount - book.rejected.length;
+
+function standingOf(book) {
+  if (waitingIn(book) > 0) return 'waiting';
+  if (book.rejected.length > 0) return 'rejected';
+  return book.complete ? 'saved' : 'incomplete';
 }
 
 const inOneLine = (...parts) => parts.filter(Boolean).join(' · ');
@@ -25,7 +28,7 @@ export function useSyncSummary() {
   const { t } = useTranslation();
   const today = useToday();
   const standing = useBookStore(standingOf);
-  const number = useBookStore((book) => book.unsentCount || book.rejected.length);
+  const number = useBookStore((book) => waitingIn(book) || book.rejected.length);
   const offline = useSyncStore((sync) => sync.phase === 'offline');
   const lastSyncedAt = useSyncStore((sync) => sync.lastSyncedAt);
 

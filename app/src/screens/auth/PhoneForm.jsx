@@ -8,16 +8,20 @@ import { useTask } from '../../hooks/useTask';
 import { requestCode } from '../../stores/sessionStore';
 import { SendingFailure } from './SendingFailure';
 
-export function PhoneForm({ initialPhone, onSent }) {
+export function PhoneForm({ initialPhone, sent, onSent }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(phoneFormSchema),
     defaultValues: { phone: groupTypedMobile(initialPhone) },
   });
   const { field, fieldState } = useController({ control, name: 'phone' });
-  const sending = useTask(() =>
-    handleSubmit(async ({ phone }) => onSent(await requestCode(phone)))(),
-  );
+
+  async function send({ phone }) {
+    const isOnItsWay = phone === sent?.phone && Date.now() < sent.resendAt;
+    onSent(isOnItsWay ? sent : await requestCode(phone));
+  }
+
+  const sending = useTask(() => handleSubmit(send)());
 
   return (
     <>

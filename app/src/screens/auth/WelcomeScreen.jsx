@@ -53,7 +53,7 @@ export function WelcomeScreen() {
         {typingCode ? (
           <CodeForm sent={sent} onSent={awaitCode} onChangeNumber={() => setTypingCode(false)} />
         ) : (
-          <PhoneForm initialPhone={sent?.phone ?? lastPhone ?? ''} onSent={awaitCode} />
+          <PhoneForm initialPhone={sent?.phone ?? lastPhone ?? ''} sent={sent} onSent={awaitCode} />
         )}
       </Card>
     </Screen>

@@ -14,16 +14,16 @@ import { DeleteAccountSheet } from './DeleteAccountSheet';
 export function AccountCard() {
   const { t } = useTranslation();
   const [deleting, setDeleting] = useState(false);
-  const onlyHere = useBookStore((state) => state.unsentCount + state.rejected.length);
+  const unsentCount = useBookStore((state) => state.unsentCount);
 
   async function askToSignOut() {
     const agreed = await confirm({
       title: t('settings.signOutAsk'),
-      message: onlyHere
-        ? t('settings.signOutUnsent', { number: onlyHere })
+      message: unsentCount
+        ? t('settings.signOutUnsent', { number: unsentCount })
         : t('settings.signOutSafe'),
       confirmLabel: t('settings.signOut'),
-      tone: onlyHere ? 'warning' : 'primary',
+      tone: unsentCount ? 'warning' : 'primary',
     });
     if (agreed) await signOut();
   }

@@ -26,7 +26,7 @@ export function RejectedScreen({ navigation }) {
       ) : (
         <FlashList
           data={rejected}
-          keyExtractor={({ actionId }) => actionId}
+          keyExtractor={({ actionId }) => String(actionId)}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <AppText variant="small" color={colors.label} style={styles.about}>

@@ -21,6 +21,8 @@ beforeAll(async () => {
   server = await startServer();
   relay = await startRelay(() => server.url);
   process.env.EXPO_PUBLIC_API_URL = relay.url;
+  // Sync updates the screen when it likes, so updates outside act() are no fault here.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 afterEach(async () => {
@@ -44,9 +46,17 @@ export async function type(testID, text) {
   await act(async () => void fireEvent.changeText(field, text));
 }
 
+/** Takes a test id, or a pattern of text. `toBeNull` would print a whole React tree at each poll. */
+export const untilGone = (what) =>
+  waitFor(() => {
+    const found =
+      what instanceof RegExp ? screen.queryAllByText(what) : screen.queryAllByTestId(what);
+    expect(found.length).toBe(0);
+  });
+
 export async function launch() {
   rendered = render(<App />);
-  await waitFor(() => expect(screen.queryByTestId('app-starting')).toBeNull());
+  await untilGone('app-starting');
 }
 
 export async function quit() {
@@ -91,7 +101,7 @@ export async function askForCode(number) {
 export async function signIn(number) {
   await type('code-input', await askForCode(number));
   await press('verify-code');
-  await waitFor(() => expect(screen.queryByTestId('code-input')).toBeNull());
+  await untilGone('code-input');
 }
 
 export async function setUpShop({
