@@ -6,14 +6,14 @@ import { Sequelize } from 'sequelize';
 const LOST_RACE = [1213, 1062];
 const MAX_ATTEMPTS = 8;
 
-async function prepareSession(connection) {
+export async function prepareSession(connection) {
   // At the default level, a transaction that waited for a shop's lock still sees the older counter.
   await connection.promise().query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED');
   // Nothing is cut short silently, and a backslash means what the driver's escaping assumes.
   await connection.promise().query("SET SESSION sql_mode = 'STRICT_ALL_TABLES'");
 }
 
-function sqlOn(connection) {
+export function sqlOn(connection) {
   const run = (text, values) =>
     new Promise((resolve, reject) => {
       connection.query(text, values, (error, result) => (error ? reject(error) : resolve(result)));

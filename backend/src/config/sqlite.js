@@ -1,7 +1,7 @@
 import BetterSqlite from 'better-sqlite3';
 import { Sequelize, Transaction } from 'sequelize';
 
-function openHandle(file) {
+export function openSqliteHandle(file) {
   const database = new BetterSqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
@@ -57,7 +57,7 @@ function execute(database, text, parameters, done) {
 const dialectModuleOver = (idleHandles) => ({
   Database: class {
     constructor(file, _mode, opened) {
-      this.handle = idleHandles.pop() ?? openHandle(file);
+      this.handle = idleHandles.pop() ?? openSqliteHandle(file);
       queueMicrotask(() => opened(null));
     }
     serialize(work) {
