@@ -10,7 +10,7 @@ const STAMP = path.join(WEB_BUILD, '.sources');
 const SOURCES = [
   'package-lock.json',
   'core/src',
-  ...['App.jsx', 'index.js', 'app.json', '.env', 'assets', 'public', 'src'].map(
+  ...['App.jsx', 'index.js', 'app.json', 'metro.config.cjs', '.env', 'assets', 'public', 'src'].map(
     (name) => `app/${name}`,
   ),
 ];

@@ -36,6 +36,7 @@ const STYLES = new Markup(`
     font: 10pt/1.55 'Noto Sans', 'Noto Sans Devanagari', 'Noto Sans Gujarati', 'Noto Sans Tamil',
       'Noto Sans Telugu', sans-serif;
     color: #111827;
+    padding: 0 1pt;
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
@@ -53,7 +54,7 @@ const STYLES = new Markup(`
   td.number, .nowrap { white-space: nowrap; }
   .wide { width: 100%; }
   .muted { color: #6b7280; font-size: 9pt; }
-  .total { background: #f9fafb; }
+  .total { background: #f9fafb; break-before: avoid; }
   .boxes { display: flex; gap: 8pt; margin-top: 12pt; }
   .box { flex: 1; border: 0.5pt solid #d1d5db; border-radius: 6pt; padding: 6pt 9pt; }
   .totals { width: 50%; margin-left: auto; }

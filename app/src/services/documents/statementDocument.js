@@ -1,7 +1,6 @@
-import { standingOf } from '@kirana/core/ledger';
 import { formatMobile } from '@kirana/core/mobile';
 import { formatRupeesExact } from '@kirana/core/money';
-import { formatDay } from '../../i18n/format.js';
+import { balanceText, formatDay } from '../../i18n/format.js';
 import { documentPage, html } from './page.js';
 
 /** Looks each text up once: a statement may have thousands of rows and few different days. */
@@ -64,9 +63,6 @@ export function statementHtml({ shop, customer, statement, t, language }) {
   const word = remembering((name) => t(`documents.${name}`));
   const day = remembering((date) => formatDay(date, t, { year: true }));
   const { from, to, closingPaise } = statement;
-  const standing = t(`balance.${standingOf(closingPaise)}`, {
-    amount: formatRupeesExact(Math.abs(closingPaise)),
-  });
   return documentPage({
     title: `${word('statement')} – ${customer.name}`,
     language,
@@ -83,7 +79,7 @@ export function statementHtml({ shop, customer, statement, t, language }) {
         </div>
         <div class="box">
           <p class="muted">${word('statement')}</p>
-          <h2>${standing}</h2>
+          <h2>${balanceText(closingPaise, t, formatRupeesExact)}</h2>
           <p>${day(from)} – ${day(to)}</p>
         </div>
       </div>
