@@ -1,4 +1,4 @@
-import { numbersAfter } from './accountStore.js';
+import { isDamaged, numbersAfter } from './accountStore.js';
 import { ignoreFailure } from './errors.js';
 
 // Each action `{ seq, items, since, corrects }` is one key, and a file of the same name in case the
@@ -22,6 +22,8 @@ export function createActionLog(store) {
 
   async function restoreFromFile(seq) {
     const action = await store.readFile(nameOf(seq));
+    // Half a file is a save that a crash cut short.
+    if (isDamaged(action)) await remove([seq]).catch(ignoreFailure);
     if (!isAction(action, seq)) return null;
     await store.set(nameOf(seq), action).catch(ignoreFailure);
     return action;

@@ -6,6 +6,12 @@ import { BookError } from './errors.js';
 import { findLine, readLastWrittenAt } from './ledgerPages.js';
 import { itemOf } from './saving.js';
 
+/** One action out of named parts, each `{ items, result }`. */
+const together = (parts) => ({
+  items: Object.values(parts).flatMap((part) => part.items),
+  result: Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, part.result])),
+});
+
 /** Saving the shop's profile, customers and entries. */
 export function khataActions({ writer, saving, clock }) {
   const { save, savedAs, rejectedOf } = saving;
@@ -93,12 +99,18 @@ export function khataActions({ writer, saving, clock }) {
           revises: null,
           customerId: toCustomerId,
         };
-        const removal = await revising(entry, removalId, { deleted: true });
-        const addition = await entering(additionId, moved, () => moved);
-        return {
-          items: [...removal.items, ...addition.items],
-          result: { removal: removal.result, addition: addition.result },
-        };
+        return together({
+          removal: await revising(entry, removalId, { deleted: true }),
+          addition: await entering(additionId, moved, () => moved),
+        });
       }),
+
+    undoMove: ({ removal, addition, restorationId, removalId }) =>
+      save(async () =>
+        together({
+          restoration: await revising(removal, restorationId, { deleted: false }),
+          removal: await revising(addition, removalId, { deleted: true }),
+        }),
+      ),
   };
 }

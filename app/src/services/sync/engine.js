@@ -9,9 +9,9 @@ const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 const LAST_SYNCED_NOTE = 'lastSyncedAt';
 
-/** Doubles with each failure, and is spread so that phones do not all return at once. */
-const retryDelay = (failures) =>
-  Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.75 + Math.random() / 4);
+/** Doubles with each failure. The clock's last digits keep phones from all returning at once. */
+const retryDelay = (failures, nowMs) =>
+  Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (1 - (nowMs % 250) / 1000);
 
 /** Decides when one book syncs with one account's API, and says how that is going. */
 export function createSyncEngine({
@@ -95,7 +95,7 @@ export function createSyncEngine({
     failures += 1;
     quietUntil = clock.now() + (retryAfterSec ?? 0) * 1000;
     setState({ phase: isOnline ? 'failed' : 'offline', errorCode: code });
-    scheduleNext(isOnline ? retryDelay(failures) : POLL_MS);
+    scheduleNext(isOnline ? retryDelay(failures, clock.now()) : POLL_MS);
   }
 
   async function syncOnce() {
