@@ -67,6 +67,10 @@ export function shieldTaps() {
   setState({ shielded: true });
 }
 
+/** Whether a question or a later sheet stands over this one. */
+export const isCovered = ({ sheets, question }, id) =>
+  Boolean(question) || sheets.slice(0, -1).includes(id);
+
 /** Notes an open sheet, and gives the call that notes its closing. */
 export function registerSheet(id) {
   setState({ sheets: [...getState().sheets, id] });

@@ -11,7 +11,12 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { confirm, registerSheet } from '../../stores/feedbackStore';
+import {
+  confirmDiscard,
+  isCovered,
+  registerSheet,
+  useFeedbackStore,
+} from '../../stores/feedbackStore';
 import { colors, MAX_SHEET_WIDTH, radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -41,6 +46,7 @@ export function Sheet({
   const { t } = useTranslation();
   const id = useId();
   const insets = useSafeAreaInsets();
+  const covered = useFeedbackStore((state) => isCovered(state, id));
   const [openedAt] = useState(Date.now);
   const [rise] = useState(() => new Animated.Value(RISE.from));
 
@@ -53,13 +59,7 @@ export function Sheet({
   }, [rise]);
 
   async function askToClose() {
-    const question = {
-      title: t('common.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepWriting'),
-      tone: 'warning',
-    };
-    if (!dirty || (await confirm(question))) onClose();
+    if (!dirty || (await confirmDiscard(t))) onClose();
   }
 
   return (
@@ -68,6 +68,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={askToClose}
     >
       <KeyboardAvoidingView
@@ -90,7 +91,7 @@ export function Sheet({
         >
           <Row gap={0} style={styles.header}>
             <View style={styles.fill}>
-              <AppText role="heading" variant="h5" numberOfLines={2}>
+              <AppText role="heading" variant="h5">
                 {title}
               </AppText>
               {subtitle ? (
@@ -154,5 +155,5 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: 6 },
 });

@@ -49,6 +49,6 @@ export function Header({ title, subtitle, onBack, actions = [], children }) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.primary },
   titleRow: { minHeight: 56, paddingHorizontal: space.xs },
-  titles: { flex: 1, paddingVertical: space.xs },
+  titles: { flex: 1, paddingVertical: 6 },
   titlesAtEdge: { paddingLeft: space.md },
 });

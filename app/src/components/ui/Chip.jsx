@@ -12,6 +12,7 @@ export function Chip({
   selected,
   tone = 'primary',
   language,
+  narrow = false,
   ...props
 }) {
   const isChoice = selected !== undefined;
@@ -29,7 +30,7 @@ export function Chip({
       style={styles.target}
       {...props}
     >
-      <View style={[styles.face, face]}>
+      <View style={[styles.face, narrow && styles.narrow, face]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         {label ? (
           <AppText variant="label" color={ink} language={language} style={styles.label}>
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  narrow: { minWidth: 56, paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export function Screen({ header, footer, scroll = false, children }) {
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {focused && <Toast />}
+        {focused && <Toast style={!footer && !aboveTabs && styles.lastOnPage} />}
         {footer ? (
           <View style={[styles.footer, aboveTabs && styles.footerAboveTabs]}>{footer}</View>
         ) : null}
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
+  lastOnPage: { marginBottom: space.md },
   footerAboveTabs: { paddingBottom: 0 },
 });

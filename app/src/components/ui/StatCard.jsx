@@ -19,5 +19,5 @@ export function StatCard({ label, figure, tone, testID }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', justifyContent: 'space-between' },
+  card: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', justifyContent: 'space-between' },
 });

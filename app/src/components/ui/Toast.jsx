@@ -4,7 +4,7 @@ import { space } from '../../theme';
 import { Notice } from './Notice';
 
 /** The current toast. It takes room in the layout instead of floating, so it covers no button. */
-export function Toast() {
+export function Toast({ style }) {
   const toast = useFeedbackStore((state) => state.toast);
   if (!toast) return null;
   const act = () => {
@@ -17,7 +17,7 @@ export function Toast() {
       message={toast.message}
       tone={toast.tone}
       action={toast.action && { ...toast.action, onPress: act }}
-      style={styles.toast}
+      style={[styles.toast, style]}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { useBookStore } from '../../../stores/bookStore';
 import { customerById } from '../../../stores/khataStore';
+import { space } from '../../../theme';
 import { DeletedEntrySheet } from '../entry/DeletedEntrySheet';
 import { EditEntrySheet } from '../entry/EditEntrySheet';
 import { NewEntrySheet } from '../entry/NewEntrySheet';
@@ -64,7 +65,7 @@ export function CustomerScreen({ navigation, route }) {
         </Row>
       }
     >
-      <SyncBanner />
+      <SyncBanner style={styles.banner} />
       <BalanceCard
         customer={customer}
         onStatement={() => navigation.navigate('Statement', { customerId })}
@@ -81,6 +82,7 @@ export function CustomerScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.lg, marginTop: space.sm },
   entryButtons: { alignItems: 'stretch' },
   entryButton: { minHeight: 56 },
 });

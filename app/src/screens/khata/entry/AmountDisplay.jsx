@@ -22,6 +22,8 @@ export function AmountDisplay({ draft, balanceBefore, error, children }) {
   const { sum, type } = draft;
   const isPlainNumber = /^[\d.]*$/.test(sum);
   const figure = isPlainNumber ? `₹${groupedNumber(sum)}` : formatRupees(paiseOfSum(sum));
+  // A sum's result may share its line with the offer of a whole rupee.
+  const longestLarge = isPlainNumber ? 13 : 7;
   const working = isPlainNumber ? draft.working : sum;
 
   return (
@@ -33,7 +35,7 @@ export function AmountDisplay({ draft, balanceBefore, error, children }) {
         <AppText
           testID="entry-amount"
           aria-live="polite"
-          variant={figure.length > 8 ? 'h3' : 'figure'}
+          variant={figure.length > longestLarge ? 'h3' : 'figure'}
           color={sum ? tones[TONE_OF_TYPE[type]].text : colors.muted}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}

@@ -22,6 +22,7 @@ export const CustomerRow = memo(function CustomerCard({ customer, onOpen, onEnte
 
   const entryButton = (type, testID) => (
     <Chip
+      narrow
       testID={testID}
       tone={TONE_OF_TYPE[type]}
       label={t(`entry.short.${type}`)}

@@ -57,7 +57,7 @@ export function KhataScreen({ navigation }) {
         />
       }
     >
-      <SyncBanner />
+      <SyncBanner style={styles.banner} />
       <Row style={styles.searchRow}>
         <SearchBox
           testID="khata-search"
@@ -95,6 +95,7 @@ export function KhataScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.lg, marginTop: space.sm },
   searchRow: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   search: { flex: 1 },
 });

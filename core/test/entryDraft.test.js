@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  balanceAfter,
+  balanceApartFrom,
+  blankDraft,
+  draftOfEntry,
+  fullBalanceOffer,
+  problemWhileTyping,
+  readDraft,
+  withAmountChecked,
+  withKey,
+  withOffer,
+} from '../src/entryDraft.js';
+import { ERASE } from '../src/keypad.js';
+import { entriesOf } from './support/entries.js';
+
+const DAY = '2026-12-01';
+const pressing = (keys, draft = blankDraft('credit', DAY)) =>
+  Array.from(keys).reduce(withKey, draft);
+const [entry] = entriesOf([[DAY, 500]]);
+
+test('a sum is kept as the note unless a note is typed', () => {
+  const draft = pressing('45+30');
+  assert.deepEqual(readDraft(draft).value, {
+    type: 'credit',
+    amountPaise: 7500,
+    date: DAY,
+    note: '45+30',
+  });
+  assert.equal(readDraft({ ...draft, note: ' two  soaps ' }).value.note, 'two soaps');
+  assert.equal(readDraft(pressing('75')).value.note, null);
+});
+
+test('the whole rupee keeps the sum it came from, until another amount is typed', () => {
+  const rounded = withOffer(pressing('2.5×41'), 10300, '2.5×41');
+  assert.equal(readDraft(rounded).value.note, '2.5×41');
+  assert.equal(readDraft(pressing('90', rounded)).value.note, null);
+});
+
+test('an offered amount gives way to a digit, and carries on with an operator or erase', () => {
+  const offered = draftOfEntry(entry);
+  assert.deepEqual(
+    [['4'], ['+', '5'], [ERASE]].map((keys) => pressing(keys, offered).sum),
+    ['4', '500+5', '50'],
+  );
+});
+
+test('the balance after an edit counts the entry once', () => {
+  const before = balanceApartFrom(entry, 80000);
+  assert.equal(balanceAfter(draftOfEntry(entry), before), 80000);
+  assert.equal(balanceAfter({ ...pressing('100'), type: 'payment' }, before), 20000);
+});
+
+test('the full balance is offered only to pay what is owed', () => {
+  const payment = blankDraft('payment', DAY);
+  assert.deepEqual(
+    [30000, 0, -100, 2e9].map((paise) => fullBalanceOffer(payment, paise)),
+    [30000, null, null, null],
+  );
+  assert.equal(fullBalanceOffer(blankDraft('credit', DAY), 30000), null);
+});
+
+test('a sum that dips below zero is named only on Save, and too much at once', () => {
+  assert.equal(problemWhileTyping(pressing('10−25')), undefined);
+  assert.equal(problemWhileTyping(withAmountChecked(pressing('10−25'))), 'amount_negative');
+  assert.equal(problemWhileTyping(pressing('100000000')), 'amount_too_large');
+});
+
+test('a note takes 200 characters, counting an emoji as one', () => {
+  const withNote = (note) => readDraft({ ...pressing('5'), note });
+  assert.equal(withNote('🙂'.repeat(200)).value.note, '🙂'.repeat(200));
+  assert.deepEqual(withNote('a'.repeat(201)), { error: 'note_too_long' });
+});
