@@ -90,6 +90,7 @@ test('an entry moves to another customer, and back with Undo', async () => {
 });
 
 test('Remind asks for a missing number, opens WhatsApp or SMS, and notes when', async () => {
+  Linking.openURL.mockResolvedValue(true);
   await openAnu();
   const message =
     'Namaste Anu. Your balance at Gupta Kirana is ₹300. Please pay when it is convenient. Thank you.';

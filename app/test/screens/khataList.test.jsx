@@ -12,7 +12,7 @@ import {
   type,
   untilGone,
 } from './support/app';
-import { aCustomer, anEntry, aShop } from '../../../backend/test/support/records';
+import { aCustomer, anEntry, aShop, many } from '../../../backend/test/support/records';
 import { expectText, rowOf } from './support/counter';
 import {
   addCustomer,
@@ -129,11 +129,12 @@ test('a half-done download is marked and offers nothing that needs a true balanc
   const anu = aCustomer({ name: 'Anu' });
   await api.createShop(aShop({ language: 'en' }));
   await api.push({ customers: [anu], ledgerEntries: [anEntry(anu)] });
-  const firstPage = { ...(await api.pull()), hasMore: true };
-  relay.fault = ({ path }) => {
-    if (path.startsWith('/sync/pull'))
-      return path.includes('since') ? { status: 503 } : { body: firstPage };
-  };
+  // More than one pull holds, so the download needs a second page.
+  const bala = aCustomer({ name: 'Bala' });
+  for (let push = 0; push < 5; push += 1) {
+    await api.push({ customers: [bala], ledgerEntries: many(450, () => anEntry(bala)) });
+  }
+  relay.fault = ({ path }) => (path.includes('since=') ? { status: 503 } : undefined);
   await launch();
   await signIn(number);
 

@@ -27,6 +27,8 @@ import { ConfirmDialog } from './ConfirmDialog';
 const RISE = { from: 24, duration: 120 };
 // The second half of a double tap on whatever opened the sheet lands on the scrim.
 const SCRIM_DEAF_MS = 400;
+// A phone hides a covered modal from its screen reader by itself.
+const IN_BROWSER = Platform.OS === 'web';
 
 /**
  * A bottom sheet, open for as long as it is mounted. The body scrolls above a pinned `footer`; with
@@ -52,7 +54,7 @@ export function Sheet({
 
   useEffect(() => registerSheet(id), [id]);
   useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
+    const useNativeDriver = !IN_BROWSER;
     const rising = Animated.timing(rise, { toValue: 0, duration: RISE.duration, useNativeDriver });
     rising.start();
     return () => rising.stop();
@@ -68,7 +70,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={covered}
+      aria-hidden={IN_BROWSER && covered}
       onRequestClose={askToClose}
     >
       <KeyboardAvoidingView
