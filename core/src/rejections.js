@@ -3,9 +3,17 @@ import { dayInIndia } from './dates.js';
 /**
  * What the owner would call a queued action, given all the records it made: a bill before its
  * entry and moves, a new customer before their opening balance. `kind` is 'bill', 'customer',
- * 'credit', 'payment', 'product', 'stock' or 'shop'; the rest is what that kind has.
+ * 'credit', 'payment', 'product', 'stock', 'category' or 'shop'; the rest is what that kind has.
  */
-export function subjectOf({ bills, customers, ledgerEntries, products, stockMoves }) {
+export function subjectOf({
+  bills,
+  customers,
+  ledgerEntries,
+  products,
+  stockMoves,
+  categories,
+  shop,
+}) {
   const [bill] = bills ?? [];
   if (bill) {
     const { id, customerId, totalPaise, createdAt } = bill;
@@ -27,5 +35,5 @@ export function subjectOf({ bills, customers, ledgerEntries, products, stockMove
       date: dayInIndia(stockMoves[0].at),
     };
   }
-  return { kind: 'shop' };
+  return shop ? { kind: 'shop', name: shop.name } : { kind: 'category', name: categories[0].name };
 }

@@ -34,10 +34,16 @@ function findClippedText() {
   const SLACK = 1;
   const scrolls = (overflow) => overflow === 'auto' || overflow === 'scroll';
 
-  function faultOf(text) {
-    const range = document.createRange();
-    range.selectNodeContents(text);
-    const { left, right, top, bottom, width } = range.getBoundingClientRect();
+  // Word by word, since the space at the end of a line may hang outside its box.
+  const wordBoxesOf = (text) =>
+    Array.from(text.data.matchAll(/\S+/g), ({ index, 0: word }) => {
+      const range = document.createRange();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      return range.getBoundingClientRect();
+    });
+
+  function faultOf(text, { left, right, top, bottom, width }) {
     if (width === 0) return null;
     let checksSides = true;
     let checksHeight = true;
@@ -64,8 +70,10 @@ function findClippedText() {
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const text = texts.currentNode;
-    if (!text.data.trim() || text.parentElement.closest('[aria-hidden="true"], svg')) continue;
-    const fault = faultOf(text);
+    if (text.parentElement.closest('[aria-hidden="true"], svg')) continue;
+    const fault = wordBoxesOf(text)
+      .map((word) => faultOf(text, word))
+      .find(Boolean);
     if (fault) faults.push({ text: text.data.trim(), fault });
   }
   return faults;

@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { keyValue } from '../services/keyValue';
 import { phoneLanguage } from '../services/locale';
 import { askNotificationPermission } from '../services/notifications';
+import { declareLanguage } from '../services/pageLanguage';
 import { loadFonts } from '../theme/fonts';
 import { currentBook } from './bookStore';
 
@@ -17,7 +18,9 @@ async function showLanguage(language) {
   useSettingsStore.setState({ language });
   await loadFonts(language);
   // Another may have been picked while these fonts loaded.
-  if (useSettingsStore.getState().language === language) await i18n.changeLanguage(language);
+  if (useSettingsStore.getState().language !== language) return;
+  await i18n.changeLanguage(language);
+  declareLanguage(language);
 }
 
 /** Never fails: a store that cannot be used must still be explained in the owner's language. */

@@ -135,10 +135,11 @@ describe('the code', () => {
     await tryCode(code);
     expect(screen.getByText(/Ask for a new code/)).toBeVisible();
 
+    expect(screen.queryByTestId('resend-code')).not.toBeOnTheScreen();
     Date.now = () => now() + 30_000;
     await press('resend-code');
     await untilGone(/Ask for a new code/);
-    expect(screen.getByTestId('resend-code')).toBeDisabled();
+    expect(screen.getByTestId('resend-wait')).toHaveTextContent(/New code in \d+ s/);
     await type('code-input', await server.codeFor(number));
     await press('verify-code');
     expect(await screen.findByText('Set up your shop')).toBeVisible();

@@ -1,35 +1,22 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { aCustomer, aShop } from '../../../backend/test/support/records';
 import {
   goOffline,
   goOnline,
   launch,
   newNumber,
-  openNewShop,
   otherPhone,
   phone,
   press,
   quit,
   relay,
-  restart,
   setAppState,
   signIn,
   untilGone,
   untilSynced,
 } from './support/app';
-import { balances, giveCredit, saveCustomer } from './support/records';
-
-const untilStatusIs = (text) =>
-  waitFor(() => expect(screen.getByTestId('sync-now')).toHaveTextContent(text));
-
-/** A synced shop with Ramesh in it, on the Settings tab. */
-async function shopWithRamesh() {
-  const number = await openNewShop();
-  const ramesh = await saveCustomer('Ramesh');
-  await untilSynced();
-  await press('tab-settings');
-  return { number, ramesh };
-}
+import { balances, giveCredit } from './support/records';
+import { shopWithRamesh, untilStatusIs } from './support/syncSteps';
 
 test('being offline is calm: a count of what waits, and no banner', async () => {
   const { ramesh } = await shopWithRamesh();
@@ -110,63 +97,4 @@ test('after AsyncStorage resets itself, everything comes back and the app says s
   expect(balances()).toEqual({ Ramesh: 800 });
   await press('sync-dismiss');
   await untilGone('sync-restored');
-});
-
-describe('an entry that the server rejects', () => {
-  // Spoils ₹500 entries on their way, so that the real server refuses them.
-  function spoilEntries({ body }) {
-    const ledgerEntries = body?.ledgerEntries?.map((entry) =>
-      entry.amountPaise === 50000 ? { ...entry, date: '2026-02-31' } : entry,
-    );
-    return ledgerEntries && { body: { ...body, ledgerEntries } };
-  }
-
-  async function seeRejectedCredit() {
-    const { number, ramesh } = await shopWithRamesh();
-    relay.fault = spoilEntries;
-    await giveCredit(ramesh, 500);
-    await giveCredit(ramesh, 20);
-    await untilStatusIs(/1 not accepted/);
-    await press('sync-review');
-    const other = await otherPhone(number);
-    const onServer = async () =>
-      (await other.pull()).ledgerEntries.map((entry) => entry.amountPaise / 100).sort();
-    return { onServer, row: await screen.findByTestId('rejected-row') };
-  }
-
-  test('blocks nothing, still counts, and is listed in the owner’s language after a restart', async () => {
-    const { onServer, row } = await seeRejectedCredit();
-    expect(row).toHaveTextContent(/Gave credit₹500Ramesh · .*The server found a wrong value/);
-    expect(await onServer()).toEqual([20]);
-    expect(balances()).toEqual({ Ramesh: 520 });
-
-    await restart();
-    await press('tab-settings');
-    await press('language-hi');
-    await press('sync-review');
-    const hindiRow = within(await screen.findByTestId('rejected-row'));
-    expect(await hindiRow.findByText(/सर्वर को इसमें कुछ गलत मिला/)).toBeVisible();
-  });
-
-  test('can be retried', async () => {
-    const { onServer } = await seeRejectedCredit();
-    relay.fault = null;
-    await press('rejected-retry');
-    await untilSynced();
-
-    expect(screen.getByText('Nothing to correct')).toBeVisible();
-    expect(await onServer()).toEqual([20, 500]);
-  });
-
-  test('is discarded only after a question', async () => {
-    await seeRejectedCredit();
-    await press('rejected-discard');
-    await press('confirm-no');
-    expect(balances()).toEqual({ Ramesh: 520 });
-
-    await press('rejected-discard');
-    await press('confirm-yes');
-    await screen.findByText('Nothing to correct');
-    expect(balances()).toEqual({ Ramesh: 20 });
-  });
 });

@@ -10,6 +10,7 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useTask } from '../../hooks/useTask';
 import { requestCode, signIn } from '../../stores/sessionStore';
+import { colors } from '../../theme';
 import { SendingFailure } from './SendingFailure';
 
 export function CodeForm({ sent: { phone, resendAt }, onSent, onChangeNumber }) {
@@ -60,16 +61,19 @@ export function CodeForm({ sent: { phone, resendAt }, onSent, onChangeNumber }) 
         onPress={verifying.run}
       />
       <SendingFailure error={resending.error} />
-      <Button
-        testID="resend-code"
-        look="outline"
-        label={
-          secondsToWait ? t('welcome.resendIn', { seconds: secondsToWait }) : t('welcome.resend')
-        }
-        disabled={secondsToWait > 0}
-        busy={resending.busy}
-        onPress={resending.run}
-      />
+      {secondsToWait > 0 ? (
+        <AppText testID="resend-wait" variant="small" color={colors.muted} align="center">
+          {t('welcome.resendIn', { seconds: secondsToWait })}
+        </AppText>
+      ) : (
+        <Button
+          testID="resend-code"
+          look="outline"
+          label={t('welcome.resend')}
+          busy={resending.busy}
+          onPress={resending.run}
+        />
+      )}
       <Button
         testID="change-number"
         look="plain"

@@ -6,7 +6,7 @@ import { Header } from '../../components/navigation/Header';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Screen } from '../../components/ui/Screen';
-import { confirm } from '../../stores/feedbackStore';
+import { confirmDiscard } from '../../stores/feedbackStore';
 import { setUpShop, signOut, useSessionStore } from '../../stores/sessionStore';
 
 export function ShopSetupScreen() {
@@ -15,13 +15,7 @@ export function ShopSetupScreen() {
   const { control, dirty, saving } = useShopForm({ save: setUpShop });
 
   async function backToWelcome() {
-    const question = {
-      title: t('common.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepWriting'),
-      tone: 'warning',
-    };
-    if (!dirty || (await confirm(question))) await signOut();
+    if (!dirty || (await confirmDiscard(t))) await signOut();
   }
 
   return (

@@ -4,19 +4,23 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import logo from '../../../assets/icon.png';
 import { LanguagePicker } from '../../components/forms/LanguagePicker';
+import { Header } from '../../components/navigation/Header';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useSessionStore } from '../../stores/sessionStore';
 import { colors, radius, space } from '../../theme';
 import { CodeForm } from './CodeForm';
 import { PhoneForm } from './PhoneForm';
 
-function Masthead() {
+/** With the keyboard up it shrinks, so that the field and its button fit a small phone. */
+function Masthead({ compact }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  if (compact) return <Header title={t('welcome.appName')} />;
   return (
     <Row gap={space.md} style={[styles.masthead, { paddingTop: insets.top + space.xl }]}>
       <Image aria-hidden source={logo} style={styles.logo} />
@@ -35,6 +39,7 @@ function Masthead() {
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const reason = useSessionStore((state) => state.reason);
+  const keyboardShown = useKeyboardShown();
   const lastPhone = useSessionStore((state) => state.phone);
   // The last code that went out, as `{ phone, resendAt }`.
   const [sent, setSent] = useState(null);
@@ -46,9 +51,9 @@ export function WelcomeScreen() {
   }
 
   return (
-    <Screen scroll header={<Masthead />}>
+    <Screen scroll header={<Masthead compact={keyboardShown} />}>
       {reason && !sent && <Notice testID="session-ended" message={t(`welcome.${reason}`)} />}
-      {!typingCode && <LanguagePicker />}
+      {!typingCode && !keyboardShown && <LanguagePicker />}
       <Card style={styles.card}>
         {typingCode ? (
           <CodeForm sent={sent} onSent={awaitCode} onChangeNumber={() => setTypingCode(false)} />
@@ -62,7 +67,7 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   masthead: { backgroundColor: colors.primary, padding: space.lg, paddingBottom: space.xl },
-  logo: { width: 72, height: 72, borderRadius: radius.card },
+  logo: { width: 64, height: 64, borderRadius: radius.card },
   titles: { flex: 1 },
   card: { padding: space.lg, gap: space.md },
 });

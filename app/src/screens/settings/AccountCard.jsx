@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Card } from '../../components/ui/Card';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { ListRow } from '../../components/ui/ListRow';
 import { useTask } from '../../hooks/useTask';
@@ -10,6 +9,7 @@ import { confirm, showToast } from '../../stores/feedbackStore';
 import { signOut, signOutOtherPhones } from '../../stores/sessionStore';
 import { colors } from '../../theme';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SettingsCard } from './SettingsCard';
 
 export function AccountCard() {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function AccountCard() {
   }
 
   return (
-    <Card>
+    <SettingsCard>
       <ListRow
         testID="sign-out"
         icon="log-out-outline"
@@ -67,6 +67,6 @@ export function AccountCard() {
         onPress={() => setDeleting(true)}
       />
       {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
-    </Card>
+    </SettingsCard>
   );
 }

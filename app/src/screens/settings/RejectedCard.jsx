@@ -1,7 +1,7 @@
 import { formatRupees } from '@kirana/core/money';
 import { subjectOf } from '@kirana/core/rejections';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -15,13 +15,13 @@ import { useBookStore } from '../../stores/bookStore';
 import { confirm } from '../../stores/feedbackStore';
 import { discardRejected, loadProductNames, retryRejected } from '../../stores/rejectedStore';
 import { colors, space, tones } from '../../theme';
+import { ShopProfileSheet } from './ShopProfileSheet';
 
-/** The route and parameters of the screen on which that record is changed. */
+/** The route and parameters of the screen on which that record is changed, if it has one. */
 function ownScreenOf({ billId, date, customerId, productId }) {
   if (billId) return ['BillView', { id: billId, date }];
   if (customerId) return ['Customer', { customerId }];
-  if (productId) return ['ProductForm', { productId }];
-  return ['Home', { screen: 'Settings' }, { pop: true }];
+  return productId ? ['ProductForm', { productId }] : null;
 }
 
 function useNameOf({ customerId, productId }) {
@@ -37,9 +37,11 @@ function useNameOf({ customerId, productId }) {
 export function RejectedCard({ rejection: { actionId, code, changes } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [editingShop, setEditingShop] = useState(false);
   const subject = subjectOf(changes);
   const { kind, amountPaise, date } = subject;
-  const name = useNameOf(subject);
+  const ownScreen = ownScreenOf(subject);
+  const name = useNameOf(subject) ?? subject.name;
   const details = [name, date && formatDay(date, t, { year: true })].filter(Boolean).join(' · ');
 
   const retrying = useTask(() => retryRejected(actionId));
@@ -64,12 +66,14 @@ export function RejectedCard({ rejection: { actionId, code, changes } }) {
         {t([`rejected.reasons.${code}`, 'rejected.reasons.other'])}
       </AppText>
       <ErrorNotice error={retrying.error ?? discarding.error} />
-      <Button
-        testID="rejected-correct"
-        look="soft"
-        label={t('rejected.correct')}
-        onPress={() => navigation.navigate(...ownScreenOf(subject))}
-      />
+      {(ownScreen || kind === 'shop') && (
+        <Button
+          testID="rejected-correct"
+          look="soft"
+          label={t('rejected.correct')}
+          onPress={() => (ownScreen ? navigation.navigate(...ownScreen) : setEditingShop(true))}
+        />
+      )}
       <Row>
         <Button
           testID="rejected-discard"
@@ -87,6 +91,9 @@ export function RejectedCard({ rejection: { actionId, code, changes } }) {
           onPress={retrying.run}
         />
       </Row>
+      {editingShop && (
+        <ShopProfileSheet shop={changes.shop} onClose={() => setEditingShop(false)} />
+      )}
     </Card>
   );
 }

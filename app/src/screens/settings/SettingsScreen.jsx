@@ -5,7 +5,6 @@ import { LanguagePicker } from '../../components/forms/LanguagePicker';
 import { Header } from '../../components/navigation/Header';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { useSyncSummary } from '../../components/sync/useSyncSummary';
-import { Card } from '../../components/ui/Card';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
@@ -18,6 +17,7 @@ import { setLowStockAlerts, useSettingsStore } from '../../stores/settingsStore'
 import { syncNow } from '../../stores/syncStore';
 import { colors } from '../../theme';
 import { AccountCard } from './AccountCard';
+import { SettingsCard } from './SettingsCard';
 import { ShopProfileSheet } from './ShopProfileSheet';
 
 function ProfileRow() {
@@ -75,14 +75,14 @@ export function SettingsScreen() {
       header={<Header title={t('tabs.settings')} subtitle={formatAccountNumber(phone)} />}
     >
       <SyncBanner />
-      <Card>
+      <SettingsCard>
         <LanguagePicker />
-      </Card>
-      <Card>
+      </SettingsCard>
+      <SettingsCard>
         <ProfileRow />
         <AlertsRow />
         <SyncRow />
-      </Card>
+      </SettingsCard>
       <AccountCard />
     </Screen>
   );
