@@ -1,7 +1,7 @@
 import { daysBetween } from '@kirana/core/dates';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
@@ -26,6 +26,7 @@ export function BalanceCard({ customer, onStatement }) {
   const today = useToday();
   const [reminding, setReminding] = useState(false);
   const complete = useBookStore((state) => state.complete);
+  const roomForIcons = useWindowDimensions().width >= 360;
   const { id, balancePaise, dueSince } = customer;
   const { data: remindedAt } = useRead(
     useCallback(() => readRemindedAt(id), [id]),
@@ -54,7 +55,8 @@ export function BalanceCard({ customer, onStatement }) {
         {balancePaise > 0 && (
           <Chip
             testID="remind"
-            icon="notifications-outline"
+            narrow
+            icon={roomForIcons && 'notifications-outline'}
             label={t('remind.title')}
             disabled={!complete}
             onPress={() => setReminding(true)}
@@ -62,7 +64,8 @@ export function BalanceCard({ customer, onStatement }) {
         )}
         <Chip
           testID="statement"
-          icon="document-text-outline"
+          narrow
+          icon={roomForIcons && 'document-text-outline'}
           label={t('statementPage.title')}
           disabled={!complete}
           onPress={onStatement}

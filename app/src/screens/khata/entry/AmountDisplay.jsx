@@ -16,8 +16,8 @@ const SHOWN_CHARACTERS = 26;
 const tailOf = (text) =>
   text.length > SHOWN_CHARACTERS ? `…${text.slice(1 - SHOWN_CHARACTERS)}` : text;
 
-/** The sum as typed, its result, and the balance it will leave. Its height does not change. */
-export function AmountDisplay({ draft, balanceBefore, error, children }) {
+/** The sum as typed (or else `caption`), its result, and the balance it will leave. */
+export function AmountDisplay({ caption, draft, balanceBefore, error, children }) {
   const { t } = useTranslation();
   const { sum, type } = draft;
   const isPlainNumber = /^[\d.]*$/.test(sum);
@@ -25,12 +25,15 @@ export function AmountDisplay({ draft, balanceBefore, error, children }) {
   // A sum's result may share its line with the offer of a whole rupee.
   const longestLarge = isPlainNumber ? 13 : 7;
   const working = isPlainNumber ? draft.working : sum;
+  const heading = working ? tailOf(working) : caption;
 
   return (
     <View>
-      <AppText testID="entry-sum" variant="small" color={colors.label} numberOfLines={1}>
-        {working ? tailOf(working) : t(`entry.action.${type}`)}
-      </AppText>
+      {heading ? (
+        <AppText testID="entry-sum" variant="small" color={colors.label} numberOfLines={1}>
+          {heading}
+        </AppText>
+      ) : null}
       <Row style={styles.figureRow}>
         <AppText
           testID="entry-amount"

@@ -11,11 +11,12 @@ import { colors, space, tones } from '../../../theme';
 export function EntryHistory({ line }) {
   const { t } = useTranslation();
   const today = useToday();
+  const noteChanged = line.earlier.some(({ note }) => note !== line.current.note);
   const valuesOf = ({ type, amountPaise, date, note }) =>
     [
       t(`entry.did.${type}`, { amount: formatRupees(amountPaise) }),
       formatDayBriefly(date, t, today),
-      note,
+      noteChanged && note,
     ]
       .filter(Boolean)
       .join(' · ');

@@ -32,7 +32,8 @@ export const nameWithDigits = ({ name, phone }) => (phone ? `${name} · …${pho
 
 /**
  * The keypad sheet for a new or an edited entry. It shows `draft` and changes it with `setDraft`;
- * `task` is a useTask, run with the entry's fields on Save. Children follow the note.
+ * `task` is a useTask, run with the entry's fields on Save. `lead` takes the place of the words that name the
+ * kind of entry, and children follow the note.
  */
 export function EntrySheet({
   customer,
@@ -87,6 +88,7 @@ export function EntrySheet({
       <View style={styles.fields}>
         {lead}
         <AmountDisplay
+          caption={!lead && t(`entry.action.${draft.type}`)}
           draft={draft}
           balanceBefore={balanceBefore}
           error={problemWhileTyping(draft)}

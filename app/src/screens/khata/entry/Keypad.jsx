@@ -1,4 +1,4 @@
-import { ERASE, isOperator } from '@kirana/core/keypad';
+import { ERASE } from '@kirana/core/keypad';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -14,6 +14,8 @@ const ROWS = [
   ['0', '.', '+'],
 ];
 const KEY_NAMES = { '.': 'dot', '+': 'plus', '−': 'minus', '×': 'times', [ERASE]: 'erase' };
+// Drawn as icons, because the Indian scripts' fonts differ in their arithmetic signs.
+const TOOL_ICONS = { '+': 'add', '−': 'remove', '×': 'close', [ERASE]: 'backspace-outline' };
 
 /** Holding the erase key calls `onClear`. */
 export const Keypad = memo(function Keys({ roomy, onKey, onClear }) {
@@ -21,7 +23,7 @@ export const Keypad = memo(function Keys({ roomy, onKey, onClear }) {
 
   const keyButton = (key) => {
     const name = KEY_NAMES[key];
-    const isTool = key === ERASE || isOperator(key);
+    const toolIcon = TOOL_ICONS[key];
     return (
       <View key={key} style={key === '0' ? styles.wideSlot : styles.slot}>
         <Pressable
@@ -31,20 +33,16 @@ export const Keypad = memo(function Keys({ roomy, onKey, onClear }) {
           style={({ pressed }) => [
             styles.key,
             roomy && styles.roomy,
-            isTool && styles.tool,
+            toolIcon && styles.tool,
             pressed && styles.pressed,
           ]}
           onPress={() => onKey(key)}
           onLongPress={key === ERASE ? onClear : undefined}
         >
-          {key === ERASE ? (
-            <Icon name="backspace-outline" size={26} color={colors.primaryDark} />
+          {toolIcon ? (
+            <Icon name={toolIcon} size={26} color={colors.primaryDark} />
           ) : (
-            <AppText
-              variant="h2"
-              color={isTool ? colors.primaryDark : colors.text}
-              maxFontSizeMultiplier={1.2}
-            >
+            <AppText variant="h2" maxFontSizeMultiplier={1.2}>
               {key}
             </AppText>
           )}
