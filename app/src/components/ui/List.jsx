@@ -11,6 +11,8 @@ export function List(props) {
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_OFFSET}
+      // With no row to tab to, a keyboard could not scroll a tall empty state.
+      tabIndex={props.data.length === 0 ? 0 : undefined}
       {...props}
     />
   );

@@ -63,6 +63,7 @@ export const EntryRow = memo(function Line({ line, today, onPress }) {
     dayInIndia(createdAt) === date
       ? formatTime(createdAt, t)
       : t('entry.writtenAt', { when: formatMoment(createdAt, t, today) });
+  const marks = <Marks line={line} today={today} />;
 
   return (
     <Touchable
@@ -82,7 +83,9 @@ export const EntryRow = memo(function Line({ line, today, onPress }) {
             <AppText variant="small" color={colors.label}>
               {note}
             </AppText>
-          ) : null}
+          ) : (
+            marks
+          )}
         </View>
         <View style={styles.figures}>
           <AppText
@@ -104,7 +107,7 @@ export const EntryRow = memo(function Line({ line, today, onPress }) {
           )}
         </View>
       </Row>
-      <Marks line={line} today={today} />
+      {note ? marks : null}
     </Touchable>
   );
 });
