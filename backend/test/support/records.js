@@ -139,7 +139,11 @@ export const recordsIn = (changes) => RECORD_KINDS.flatMap((kind) => changes[kin
 /** Pulls page after page. Gives the last page with the arrays of all, and the `pages` themselves. */
 export async function pullAll(api, since) {
   const pages = [await api.pull(since)];
-  while (pages.at(-1).hasMore) pages.push(await api.pull(pages.at(-1).cursor));
+  while (pages.at(-1).hasMore) {
+    const { cursor } = pages.at(-1);
+    if (cursor === pages.at(-2)?.cursor) throw new Error(`The cursor is stuck at ${cursor}`);
+    pages.push(await api.pull(cursor));
+  }
   const arrays = RECORD_KINDS.map((kind) => [kind, pages.flatMap((page) => page[kind])]);
   return { ...pages.at(-1), ...Object.fromEntries(arrays), pages };
 }
