@@ -1,7 +1,7 @@
 import { daysBetween, shiftDay } from './dates.js';
 import { divideHalfUp } from './decimal.js';
 import { priceOfQuantity } from './gst.js';
-import { addQuantities, fromThousandths, toThousandths } from './quantity.js';
+import { addQuantities, toThousandths } from './quantity.js';
 import { isLow } from './stock.js';
 
 const TOP_COUNT = 10;
@@ -74,6 +74,6 @@ export function restockSoon(products, report, { from, to }) {
   }));
   return largestFirst(low, comparableQuantity).map(({ product, qty }) => ({
     product,
-    perDay: fromThousandths(divideHalfUp(toThousandths(qty), days)),
+    perDay: divideHalfUp(toThousandths(qty), 10 * days) / 100,
   }));
 }

@@ -66,9 +66,7 @@ function BillList({ from, to, status, today, onOpen }) {
   if (!data) return <ReadPending {...pending} />;
   return (
     <CardList
-      testID="bill-list"
       data={data.bills}
-      keyExtractor={(bill) => bill.id}
       renderItem={({ item }) => <BillCard bill={item} today={today} onOpen={onOpen} />}
       // Each batch is read from the newest bill again; doubling keeps the total work linear.
       onEndReached={() => data.hasMore && setLimit(2 * data.bills.length)}

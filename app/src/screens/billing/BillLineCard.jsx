@@ -70,9 +70,14 @@ export const BillLineCard = memo(function BillLineCard({ product, line, isGst, .
       >
         <View style={styles.fill}>
           <AppText strong>{product.name}</AppText>
-          <AppText variant="caption" color={colors.muted}>
-            {priceText(product, t)} · {left}
-          </AppText>
+          <Row wrap gap={space.md}>
+            <AppText variant="caption" color={colors.label}>
+              {priceText(product, t)}
+            </AppText>
+            <AppText variant="caption" color={colors.muted}>
+              {left}
+            </AppText>
+          </Row>
         </View>
         {line?.sums ? (
           <View style={styles.sums}>

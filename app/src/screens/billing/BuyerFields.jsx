@@ -45,7 +45,7 @@ export function BuyerFields({ control, customer, mustBeNamed }) {
             autoCapitalize: 'words',
             placeholder: customer?.name,
           })}
-          {textField('buyerAddress', 'buyer-address', { multiline: true })}
+          {textField('buyerAddress', 'buyer-address')}
         </>
       )}
     </>

@@ -74,7 +74,6 @@ export function ProductBrowser({ catalogue, renderProduct, testID }) {
           <CardList
             ref={list}
             data={products}
-            keyExtractor={(product) => product.id}
             renderItem={({ item }) => renderProduct(item)}
             ListEmptyComponent={emptyState('search', 'noMatch')}
           />

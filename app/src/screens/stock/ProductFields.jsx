@@ -10,6 +10,7 @@ import { Field } from '../../components/ui/Field';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Row } from '../../components/ui/Row';
 import { useBookStore } from '../../stores/bookStore';
+import { FigureField } from './FigureField';
 
 const MOST_SUGGESTIONS = 6;
 
@@ -56,16 +57,9 @@ export function ProductFields({ control, categories, isNew }) {
   });
   const { field: gstRate } = useController({ control, name: 'gstRatePct' });
 
-  const figureField = (name, testID, labelKey, hint) => (
-    <FormTextField
-      testID={testID}
-      control={control}
-      name={name}
-      label={t(`product.${labelKey}`, { unit: t(`unit.${unit.value}`) })}
-      hint={hint}
-      inputMode="decimal"
-    />
-  );
+  const unitName = t(`unit.${unit.value}`);
+  const inUnits = { control, suffix: unitName };
+  const perUnit = { control, prefix: '₹', suffix: `/ ${unitName}` };
 
   return (
     <>
@@ -83,19 +77,33 @@ export function ProductFields({ control, categories, isNew }) {
         field={unit}
         options={UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
       />
-      {figureField(
-        'salePrice',
-        'product-sale-price',
-        registered ? 'salePriceWithGst' : 'salePrice',
+      <FigureField
+        testID="product-sale-price"
+        name="salePrice"
+        label={t(registered ? 'product.salePriceWithGst' : 'product.salePrice')}
+        {...perUnit}
+      />
+      <FigureField
+        testID="product-purchase-price"
+        name="purchasePrice"
+        label={t(registered ? 'product.purchasePriceBeforeGst' : 'product.purchasePrice')}
+        hint={t('product.purchasePriceHint')}
+        {...perUnit}
+      />
+      {isNew && (
+        <FigureField
+          testID="product-opening"
+          name="openingQty"
+          label={t('product.openingQty')}
+          {...inUnits}
+        />
       )}
-      {figureField(
-        'purchasePrice',
-        'product-purchase-price',
-        registered ? 'purchasePriceBeforeGst' : 'purchasePrice',
-        t('product.purchasePriceHint'),
-      )}
-      {isNew && figureField('openingQty', 'product-opening', 'openingQty')}
-      {figureField('lowStockAt', 'product-low-at', 'lowStockAt')}
+      <FigureField
+        testID="product-low-at"
+        name="lowStockAt"
+        label={t('product.lowStockAt')}
+        {...inUnits}
+      />
       <CategoryField control={control} categories={categories} />
       <ChoiceField
         testID="product-gst"

@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/modals/Sheet';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
-import { FormTextField } from '../../components/ui/FormTextField';
 import { useTask } from '../../hooks/useTask';
 import { quantityText } from '../../i18n/billText';
 import { showToast } from '../../stores/feedbackStore';
 import { moveStock } from '../../stores/stockStore';
+import { FigureField } from './FigureField';
 
 /** Adds goods that came in (`reason` "restock"), or corrects the count ("adjust"). */
 export function StockChangeSheet({ product, reason, onClose }) {
@@ -41,12 +41,12 @@ export function StockChangeSheet({ product, reason, onClose }) {
       onClose={onClose}
       footer={<Button testID="stock-save" label={t('common.save')} onPress={() => save.run()} />}
     >
-      <FormTextField
+      <FigureField
         testID="stock-quantity"
         control={control}
         name="quantity"
-        label={t(`stock.${reason}Label`, { unit: t(`unit.${unit}`) })}
-        inputMode="decimal"
+        label={t(`stock.${reason}Label`)}
+        suffix={t(`unit.${unit}`)}
         autoFocus
         onSubmitEditing={() => save.run()}
       />

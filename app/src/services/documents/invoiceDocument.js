@@ -10,6 +10,8 @@ import {
 } from '../../i18n/billText';
 import { documentPage, html } from './page';
 
+const SIGNATURE_LINE = 'display: inline-block; width: 180pt; border-top: 0.5pt solid';
+
 const rupees = (field) => (line) => formatRupeesExact(line[field]);
 
 function columnsOf({ isGst }, t) {
@@ -99,8 +101,8 @@ export function invoiceHtml({ bill, t, language }) {
       </div>
     </div>
     <div class="signature">
-      <p class="muted">${t('invoice.signature')}</p>
-      <strong>${bill.seller.name}</strong>
+      <span style="${SIGNATURE_LINE}">${t('invoice.signature')}</span>
+      <h2>${bill.seller.name}</h2>
     </div>`;
   return documentPage({ title, language, body });
 }
