@@ -13,24 +13,21 @@ import { documentPage, html } from './page';
 const SIGNATURE_LINE = 'display: inline-block; width: 180pt; border-top: 0.5pt solid';
 
 const rupees = (field) => (line) => formatRupeesExact(line[field]);
+const withNote = (text, note) => html`${text}${note && html`<p class="muted">${note}</p>`}`;
 
+// HSN and the GST rate stand under other cells, which leaves the names room beside lakhs.
 function columnsOf({ isGst }, t) {
   const figure = (heading, cell) => ({ heading, cell, style: 'number' });
+  const item = (line) =>
+    withNote(line.nameSnapshot, isGst && line.hsnSnapshot && `HSN ${line.hsnSnapshot}`);
+  const tax = (line) => withNote(formatRupeesExact(line.taxPaise), `${line.gstRatePct}%`);
   return [
     figure('#', (_line, index) => index + 1),
-    { heading: t('invoice.item'), cell: (line) => line.nameSnapshot, style: 'wide' },
-    isGst && { heading: 'HSN', cell: (line) => line.hsnSnapshot, style: 'nowrap' },
+    { heading: t('invoice.item'), cell: item, style: 'wide' },
     figure(t('invoice.quantity'), (line) => quantityText(line.qty, line.unitSnapshot, t)),
     figure(t(isGst ? 'invoice.rateWithGst' : 'invoice.rate'), rupees('ratePaise')),
     isGst && figure(t('invoice.taxable'), rupees('taxablePaise')),
-    isGst &&
-      figure(
-        'GST',
-        (line) =>
-          html`${formatRupeesExact(line.taxPaise)}<br /><span class="muted"
-              >${line.gstRatePct}%</span
-            >`,
-      ),
+    isGst && figure('GST', tax),
     figure(t('invoice.amount'), rupees('totalPaise')),
   ].filter(Boolean);
 }
@@ -91,18 +88,20 @@ export function invoiceHtml({ bill, t, language }) {
     <div class="boxes">${partiesOf(bill, t).map(partyBox)}</div>
     <div class="boxes">${particulars}</div>
     ${linesTable(bill, t)}
-    <table class="totals">
-      ${[...taxRowsOf(bill, t), total].map(totalRow)}
-    </table>
-    <div class="boxes">
-      <div class="box">
-        <p class="muted">${t('invoice.inWords')}</p>
-        <p lang="en">${totalInWords(bill)}</p>
+    <div style="break-inside: avoid">
+      <table class="totals">
+        ${[...taxRowsOf(bill, t), total].map(totalRow)}
+      </table>
+      <div class="boxes">
+        <div class="box">
+          <p class="muted">${t('invoice.inWords')}</p>
+          <p lang="en">${totalInWords(bill)}</p>
+        </div>
       </div>
-    </div>
-    <div class="signature">
-      <span style="${SIGNATURE_LINE}">${t('invoice.signature')}</span>
-      <h2>${bill.seller.name}</h2>
+      <div class="signature">
+        <span style="${SIGNATURE_LINE}">${t('invoice.signature')}</span>
+        <h2>${bill.seller.name}</h2>
+      </div>
     </div>`;
   return documentPage({ title, language, body });
 }
