@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createAccountApi } from '../app/src/lib/endpoints.js';
+import { aProduct } from '../backend/test/support/records.js';
 import { openNewShop } from './support/account.js';
-import { goOffline, goOnline } from './support/devices.js';
-import { assertAccessible, assertNothingClipped } from './support/looks.js';
+import { goOffline, goOnline, server } from './support/devices.js';
+import { assertAccessible, assertNothingClipped, settle } from './support/looks.js';
 
 const GST_SHOP = { gstin: '27AAPFU0939F1ZV' };
 
@@ -77,3 +79,19 @@ for (const device of [
     await assertLooksRight(page);
   });
 }
+
+test('a long list mounts only a screenful of rows, also while another screen covers it', async () => {
+  const { page, number } = await openNewShop();
+  const api = createAccountApi({ baseUrl: server.url, tokens: await server.signIn(number) });
+  await api.push({ products: Array.from({ length: 400 }, () => aProduct()) });
+  await page.reload();
+  await tap(page, 'tab-stock');
+  await shown(page, 'product-row').first().waitFor();
+  await tap(page, 'tab-bill', 'bill-product', 'bill-save');
+  await shown(page, 'invoice-total').waitFor();
+  await settle(page);
+  for (const row of ['product-row', 'bill-product']) {
+    const mounted = await page.getByTestId(row).count();
+    assert.ok(mounted < 100, `${mounted} of ${row}`);
+  }
+});
