@@ -28,6 +28,11 @@
         background: #f9fafb;
         box-shadow: 0 0 24px rgb(17 24 39 / 12%);
       }
+      /* A covered screen keeps its layout. With rows of no height its list would mount them all. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script src="/workOffline.js" defer></script>
   </head>
