@@ -19,7 +19,7 @@ import { placeOfBill, readBills } from '../../stores/billStore';
 import { useBookStore } from '../../stores/bookStore';
 import { colors, space } from '../../theme';
 import { PeriodPicker } from '../reports/PeriodPicker';
-import { CardList } from '../stock/CardList';
+import { CardList } from '../../components/ui/CardList';
 import { IncompleteNotice } from '../stock/IncompleteNotice';
 import { BillBadges } from './BillBadges';
 

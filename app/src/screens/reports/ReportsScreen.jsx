@@ -13,7 +13,7 @@ import { quantityText } from '../../i18n/billText';
 import { readReport } from '../../stores/billStore';
 import { useBookStore } from '../../stores/bookStore';
 import { colors, space } from '../../theme';
-import { CardList } from '../stock/CardList';
+import { CardList } from '../../components/ui/CardList';
 import { IncompleteNotice } from '../stock/IncompleteNotice';
 import { ProductCard } from '../stock/ProductCard';
 import { useCatalogue } from '../stock/useCatalogue';

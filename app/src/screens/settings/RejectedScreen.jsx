@@ -1,15 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Header } from '../../components/navigation/Header';
 import { AppText } from '../../components/ui/AppText';
+import { CardList } from '../../components/ui/CardList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useBookStore } from '../../stores/bookStore';
 import { colors, space } from '../../theme';
 import { RejectedCard } from './RejectedCard';
-
-const Gap = () => <View style={styles.gap} />;
 
 export function RejectedScreen({ navigation }) {
   const { t } = useTranslation();
@@ -24,16 +22,14 @@ export function RejectedScreen({ navigation }) {
           hint={t('rejected.noneHint')}
         />
       ) : (
-        <FlashList
+        <CardList
           data={rejected}
           keyExtractor={({ actionId }) => String(actionId)}
-          contentContainerStyle={styles.list}
           ListHeaderComponent={
             <AppText variant="small" color={colors.label} style={styles.about}>
               {t('rejected.about')}
             </AppText>
           }
-          ItemSeparatorComponent={Gap}
           renderItem={({ item }) => <RejectedCard key={item.actionId} rejection={item} />}
         />
       )}
@@ -42,7 +38,5 @@ export function RejectedScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.lg },
-  about: { marginBottom: space.md },
-  gap: { height: space.md },
+  about: { marginVertical: space.sm },
 });

@@ -7,7 +7,7 @@ import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { space } from '../../theme';
-import { CardList } from './CardList';
+import { CardList } from '../../components/ui/CardList';
 import { IncompleteNotice } from './IncompleteNotice';
 
 const ALL = '';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { List } from '../../components/ui/List';
+import { List } from './List';
 import { space } from '../../theme';
 
 const Gap = () => <View style={styles.gap} />;
