@@ -1,7 +1,7 @@
 import { installWhatIsMissing } from './lib/install.js';
 import { APP } from './lib/project.js';
-import { runNodeTests } from './lib/tests.js';
-import { fail, runNode, toolPath } from './lib/tools.js';
+import { runChecks, runNodeTests } from './lib/tests.js';
+import { runNode, toolPath } from './lib/tools.js';
 
 const CHECKS = {
   Lint: () => runNode([toolPath('eslint'), '.']),
@@ -12,10 +12,4 @@ const CHECKS = {
 };
 
 installWhatIsMissing();
-const failed = [];
-for (const [name, passes] of Object.entries(CHECKS)) {
-  console.log(`\n== ${name}`);
-  if (!(await passes())) failed.push(name);
-}
-if (failed.length > 0) fail(`Failed: ${failed.join('; ')}`);
-console.log('\nAll checks passed.');
+await runChecks(CHECKS);

@@ -2,8 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { WITH_SBIN } from '../backend/test/support/daemon.js';
 import { startMariaDb } from '../backend/test/support/mariadb.js';
 import { ROOT } from './lib/project.js';
-import { runNodeTests } from './lib/tests.js';
-import { fail, runNode } from './lib/tools.js';
+import { runChecks, runNodeTests } from './lib/tests.js';
+import { runNode } from './lib/tools.js';
 
 const NODE_TEST = ['--test', '--test-reporter=spec'];
 
@@ -43,10 +43,4 @@ const CHECKS = {
   'Sign-in through Kannel': runKannelTest,
 };
 
-const failed = [];
-for (const [name, passes] of Object.entries(CHECKS)) {
-  console.log(`\n== ${name}`);
-  if (!(await passes())) failed.push(name);
-}
-if (failed.length > 0) fail(`Failed: ${failed.join('; ')}`);
-console.log('\nAll checks passed.');
+await runChecks(CHECKS);
