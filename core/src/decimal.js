@@ -27,4 +27,5 @@ export function groupIndian(whole) {
 
 /** `numerator / denominator` rounded half up, for non-negative integers or BigInts. */
 export const divideHalfUp = (numerator, denominator) =>
-  Number((2n * BigInt(numerator) + BigInt(denominator)) / (2n * BigInt(denominator)));
+  // Through text, because Hermes can turn a BigInt past 2^63 into a negative number.
+  Number(String((2n * BigInt(numerator) + BigInt(denominator)) / (2n * BigInt(denominator))));

@@ -12,8 +12,12 @@ export class ApiError extends Error {
 }
 
 // The axios error is left behind: it holds the request, with its token and ledger contents.
-function toApiError({ code, response }) {
-  if (!response) return new ApiError({ code: code === 'ETIMEDOUT' ? 'timeout' : 'network' });
+function toApiError({ code, request, response }) {
+  if (!response) {
+    // React Native on Android reports its own timeout as a network error with this text.
+    const timedOut = code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+    return new ApiError({ code: timedOut ? 'timeout' : 'network' });
+  }
   return new ApiError({
     code: typeof response.data?.code === 'string' ? response.data.code : 'server',
     status: response.status,

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 import { i18n } from '../i18n';
 import { errorText } from '../i18n/format';
@@ -6,6 +7,7 @@ const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 10_000;
 // About the gap between the two taps of a double tap.
 const TAP_SHIELD_MS = 300;
+const IOS_DISMISSAL_MS = 150;
 
 /** `sheets` lists the open sheets, topmost last; `shielded` swallows taps just after one closes. */
 export const useFeedbackStore = create(() => ({
@@ -29,6 +31,8 @@ export function showToast({ message, tone = 'success', action }) {
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, action ? TOAST_WITH_ACTION_MS : TOAST_MS);
   setState({ toast: { message, tone, action } });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
 export const showError = (error) =>
@@ -39,13 +43,23 @@ export function showUndoToast(message, undo) {
   showToast({ message, action: { testID: 'undo', label: i18n.t('common.undo'), onPress } });
 }
 
+/**
+ * Resolves once a modal that was just closed has left. Until then iOS can neither present another
+ * nor close the one beneath, and trying leaves an empty modal that swallows every touch.
+ */
+export const modalGone = () =>
+  Platform.OS === 'ios'
+    ? new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS))
+    : Promise.resolve();
+
 /** Asks `{ title, message, confirmLabel, cancelLabel, tone, icon }`; resolves to the answer. */
 export function confirm(question) {
   getState().question?.answer(false);
   return new Promise((resolve) => {
     const answer = (agreed) => {
       setState({ question: null });
-      resolve(agreed);
+      if (agreed) modalGone().then(() => resolve(true));
+      else resolve(false);
     };
     setState({ question: { ...question, answer } });
   });

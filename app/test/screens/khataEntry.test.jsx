@@ -162,8 +162,10 @@ test('a hardware keyboard types the sum and saves it', async () => {
   const keyboard = await screen.findByTestId('hardware-keys', { includeHiddenElements: true });
   for (const text of ['1', '12*39', '12×3'])
     await act(async () => void fireEvent.changeText(keyboard, text));
+  // A busy phone delivers several keys with no render between them.
+  await act(async () => ['12×3+', '12×3+4', '12×3+45'].forEach(keyboard.props.onChangeText));
   await act(async () => void fireEvent(keyboard, 'submitEditing'));
-  await expectRunningBalances(['Owes ₹36']);
+  await expectRunningBalances(['Owes ₹81']);
 });
 
 test('the keypad makes way for the note’s keyboard, and Save stays', async () => {

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { modalGone } from '../../stores/feedbackStore';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from './Sheet';
 
@@ -13,7 +14,7 @@ export function MenuSheet({ title, items, onClose }) {
             {...item}
             onPress={() => {
               onClose();
-              onPress();
+              modalGone().then(onPress);
             }}
           />
         ))}

@@ -1,7 +1,8 @@
-import { useEffect, useId, useState } from 'react';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -18,6 +19,7 @@ import {
   useFeedbackStore,
 } from '../../stores/feedbackStore';
 import { colors, MAX_SHEET_WIDTH, radius, space } from '../../theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -27,7 +29,6 @@ import { ConfirmDialog } from './ConfirmDialog';
 const RISE = { from: 24, duration: 120 };
 // The second half of a double tap on whatever opened the sheet lands on the scrim.
 const SCRIM_DEAF_MS = 400;
-// A phone hides a covered modal from its screen reader by itself.
 const IN_BROWSER = Platform.OS === 'web';
 
 /**
@@ -48,10 +49,16 @@ export function Sheet({
   const { t } = useTranslation();
   const id = useId();
   const insets = useSafeAreaInsets();
-  const covered = useFeedbackStore((state) => isCovered(state, id));
+  const bottomInset = useBottomInset();
+  // A phone hides a covered modal from its screen reader by itself.
+  const covered = useFeedbackStore((state) => IN_BROWSER && isCovered(state, id));
   const [openedAt] = useState(Date.now);
   const [rise] = useState(() => new Animated.Value(RISE.from));
 
+  // A keyboard that is up already would cover the sheet, which hears only of its coming and going.
+  useLayoutEffect(() => {
+    if (!IN_BROWSER) Keyboard.dismiss();
+  }, []);
   useEffect(() => registerSheet(id), [id]);
   useEffect(() => {
     const useNativeDriver = !IN_BROWSER;
@@ -70,7 +77,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={IN_BROWSER && covered}
+      aria-hidden={covered}
       onRequestClose={askToClose}
     >
       <KeyboardAvoidingView
@@ -88,7 +95,7 @@ export function Sheet({
           style={[
             styles.sheet,
             tall && styles.fill,
-            { paddingBottom: insets.bottom + space.md, transform: [{ translateY: rise }] },
+            { paddingBottom: bottomInset + space.md, transform: [{ translateY: rise }] },
           ]}
         >
           <Row gap={0} style={styles.header}>

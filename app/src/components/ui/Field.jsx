@@ -16,7 +16,12 @@ export function Field({ label, hint, error, style, children }) {
       ) : null}
       {children}
       {error ? (
-        <AppText role="alert" variant="small" color={tones.danger.text}>
+        <AppText
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="small"
+          color={tones.danger.text}
+        >
           {errorText(error, t)}
         </AppText>
       ) : null}

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors, space } from '../../theme';
 import { PlaceContext } from '../navigation/ScreenPlace';
 import { Toast } from './Toast';
@@ -12,9 +13,10 @@ import { Toast } from './Toast';
 export function Screen({ header, footer, scroll = false, children }) {
   const { focused, aboveTabs } = useContext(PlaceContext);
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const clearance = {
     paddingTop: header ? 0 : insets.top,
-    paddingBottom: aboveTabs ? 0 : insets.bottom,
+    paddingBottom: aboveTabs ? 0 : bottomInset,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAutoFocus } from '../../hooks/useAutoFocus';
 import { useLanguage } from '../../hooks/useLanguage';
 import { colors, space, TOUCH_SIZE } from '../../theme';
 import { textStylesOf } from '../../theme/textStyles';
@@ -9,6 +10,8 @@ import { Icon } from './Icon';
 
 /** A labelled TextInput. Without a visible `label` it needs a `spokenLabel`. */
 export function TextField({
+  ref,
+  autoFocus = false,
   label,
   spokenLabel = label,
   hint,
@@ -21,6 +24,9 @@ export function TextField({
   onBlur,
   ...inputProps
 }) {
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+  const focusesAtOnce = useAutoFocus(input, autoFocus);
   const [focused, setFocused] = useState(false);
   const textStyles = textStylesOf(useLanguage());
   return (
@@ -33,6 +39,8 @@ export function TextField({
           </AppText>
         )}
         <TextInput
+          ref={input}
+          autoFocus={focusesAtOnce}
           aria-label={spokenLabel}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}

@@ -7,6 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useTask } from '../../hooks/useTask';
 import { requestCode, signIn } from '../../stores/sessionStore';
@@ -16,6 +17,7 @@ import { SendingFailure } from './SendingFailure';
 export function CodeForm({ sent: { phone, resendAt }, onSent, onChangeNumber }) {
   const { t } = useTranslation();
   const secondsToWait = useSecondsUntil(resendAt);
+  useBackButton(onChangeNumber);
   const [triesLeft, setTriesLeft] = useState(CODE_TRIES);
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(codeFormSchema),

@@ -6,6 +6,7 @@ import { Header } from '../../components/navigation/Header';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Screen } from '../../components/ui/Screen';
+import { useBackButton } from '../../hooks/useBackButton';
 import { confirmDiscard } from '../../stores/feedbackStore';
 import { setUpShop, signOut, useSessionStore } from '../../stores/sessionStore';
 
@@ -17,6 +18,7 @@ export function ShopSetupScreen() {
   async function backToWelcome() {
     if (!dirty || (await confirmDiscard(t))) await signOut();
   }
+  useBackButton(backToWelcome);
 
   return (
     <Screen

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CustomerPicker } from '../../components/modals/CustomerPicker';
 import { ListRow } from '../../components/ui/ListRow';
 import { useBookStore } from '../../stores/bookStore';
+import { modalGone } from '../../stores/feedbackStore';
 import { CustomerFormSheet } from '../khata/CustomerFormSheet';
 
 /** Picks a bill's customer, adds a new one, or takes the `chosen` one off. */
@@ -11,8 +12,9 @@ export function BillCustomerPicker({ chosen, onPick, onClose }) {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
 
-  function choose(customer) {
+  async function choose(customer) {
     onPick(customer && { id: customer.id, name: customer.name });
+    if (adding) await modalGone();
     onClose();
   }
   const chooseById = (id) =>

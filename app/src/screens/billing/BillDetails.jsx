@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '../../components/ui/Card';
+import { DISMISS_ON_DRAG } from '../../components/ui/List';
 import { PickerField } from '../../components/ui/PickerField';
 import { space } from '../../theme';
 import { BillTotals } from './BillTotals';
@@ -23,6 +24,7 @@ export function BillDetails({ control, shop, draft, priced, renderProduct, onPic
   const { isGst, sums, lines, buyerMustBeNamed } = priced;
   return (
     <ScrollView
+      keyboardDismissMode={DISMISS_ON_DRAG}
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.page}

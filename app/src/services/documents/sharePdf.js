@@ -10,7 +10,8 @@ const { width, height, margin } = A4;
 const margins = { top: margin, right: margin, bottom: margin, left: margin };
 
 export async function sharePdf({ html, fileName }) {
-  const printed = await printToFileAsync({ html, width, height, margins });
+  // Without a fixed zoom, Android would print at the phone's text size.
+  const printed = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   const pdf = nextDocument(safeFileName(fileName, 'pdf'));
   await new File(printed.uri).move(pdf);
   await shareAsync(pdf.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

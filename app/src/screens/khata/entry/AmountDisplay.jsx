@@ -37,7 +37,7 @@ export function AmountDisplay({ caption, draft, balanceBefore, error, children }
       <Row style={styles.figureRow}>
         <AppText
           testID="entry-amount"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant={figure.length > longestLarge ? 'h3' : 'figure'}
           color={sum ? tones[TONE_OF_TYPE[type]].text : colors.muted}
           numberOfLines={1}
@@ -49,7 +49,12 @@ export function AmountDisplay({ caption, draft, balanceBefore, error, children }
         {children}
       </Row>
       {error ? (
-        <AppText role="alert" variant="small" color={tones.danger.text}>
+        <AppText
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="small"
+          color={tones.danger.text}
+        >
           {errorText(error, t)}
         </AppText>
       ) : (

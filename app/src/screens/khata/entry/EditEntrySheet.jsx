@@ -10,6 +10,7 @@ import { Row } from '../../../components/ui/Row';
 import { useTask } from '../../../hooks/useTask';
 import { todayInIndia } from '../../../hooks/useToday';
 import { formatMoment } from '../../../i18n/format';
+import { modalGone } from '../../../stores/feedbackStore';
 import { changeEntry, moveEntry } from '../../../stores/khataEntries';
 import { colors } from '../../../theme';
 import { TONE_OF_TYPE } from '../tones';
@@ -34,6 +35,7 @@ export function EditEntrySheet({ customer, line, onClose }) {
         toCustomerId,
         changes,
       });
+      await modalGone();
     } else if (changesAnything(entry, changes)) {
       await changeEntry({ id: ids.revision, entry, changes });
     }

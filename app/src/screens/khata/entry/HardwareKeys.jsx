@@ -8,13 +8,18 @@ import { StyleSheet, TextInput } from 'react-native';
  */
 export function HardwareKeys({ sum, active, onKey, onEnter }) {
   const field = useRef(null);
+  // On a busy phone several changes arrive together, with no render to bring `sum` up to date.
+  const unrendered = useRef(null);
   useEffect(() => {
     if (active) field.current?.focus();
   }, [active]);
 
   function pressDifference(text) {
-    if (text.length < sum.length) onKey(ERASE);
-    Array.from(text.slice(sum.length), keyOfCharacter).filter(Boolean).forEach(onKey);
+    const before = unrendered.current ?? sum;
+    unrendered.current = text;
+    queueMicrotask(() => (unrendered.current = null));
+    if (text.length < before.length) onKey(ERASE);
+    Array.from(text.slice(before.length), keyOfCharacter).filter(Boolean).forEach(onKey);
   }
 
   return (

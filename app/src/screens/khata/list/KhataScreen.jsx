@@ -39,10 +39,7 @@ export function KhataScreen({ navigation }) {
     [navigation],
   );
 
-  const openEntry = useCallback((customerId, type) => {
-    Keyboard.dismiss();
-    setEntering({ customerId, type });
-  }, []);
+  const openEntry = useCallback((customerId, type) => setEntering({ customerId, type }), []);
 
   return (
     <Screen
