@@ -51,8 +51,9 @@ export function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
         <ErrorBoundary key={stage}>
-          <StageScreen />
-          <FeedbackHost />
+          <FeedbackHost>
+            <StageScreen />
+          </FeedbackHost>
         </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

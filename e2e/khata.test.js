@@ -104,6 +104,34 @@ test('a double tap on Save makes one entry; a keyboard alone makes another', asy
   assert.equal(older.length, 1);
 });
 
+test('the second half of a double tap on a row’s Gave types nothing into the sheet', async () => {
+  const { page } = await openKhata({
+    customers: ['Anu', 'Bala', 'Chitra'].map((name) => customerNamed(name)),
+  });
+  await settle(page);
+  // A stopped clock keeps the two taps a double tap on a machine of any speed.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const { x, y, width, height } = await rowOf(page, 'Chitra').getByTestId('row-gave').boundingBox();
+  const tapThere = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await tapThere();
+  await page.clock.runFor(150);
+  await tapThere();
+  await page.clock.runFor(1000);
+  assert.equal(await page.getByTestId('entry-amount').textContent(), '₹0');
+  await tapThere();
+  await page.clock.runFor(100);
+  assert.match(await page.getByTestId('entry-amount').textContent(), /^₹[1-9]$/);
+});
+
+test('a phone whose clock is a year ahead is told so', async () => {
+  const { page } = await openKhata({ customers: [] });
+  assert.equal(await page.getByTestId('wrong-clock').count(), 0);
+  await page.clock.setFixedTime(Date.now() + 365 * 24 * 60 * 60 * 1000);
+  await page.reload();
+  await page.getByTestId('wrong-clock').waitFor();
+});
+
 const scrollBy = async (page, pixels) => {
   await page.mouse.move(100, 450);
   await page.mouse.wheel(0, pixels);
@@ -129,6 +157,16 @@ test('a long list keeps its place through a save, and through a search', async (
   await row.waitFor();
   await settle(page);
   assert.equal((await row.boundingBox()).y, y);
+
+  await page.getByTestId('khata-search').fill('Yusuf');
+  await tap(page, 'add-typed');
+  await tap(page, 'customer-save');
+  await rowOf(page, 'Yusuf').waitFor();
+  await settle(page);
+  assert.ok(
+    (await rowOf(page, 'Yusuf').boundingBox()).y < 600,
+    'a new customer is brought into view',
+  );
 });
 
 test('a long ledger scrolls to its first entry with only a screenful of rows in the page', async () => {

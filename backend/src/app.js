@@ -11,7 +11,7 @@ export function createApp(services, settings) {
   app.set('etag', false);
   app.use(securityHeaders(settings));
   // Any origin may call: access comes from a bearer token, which a browser never adds by itself.
-  app.use(cors({ exposedHeaders: ['Retry-After'], maxAge: 7_200 }));
+  app.use(cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: 7_200 }));
   app.use(apiRoutes(services, settings));
   app.use(webRoutes(settings.webDir));
   app.use(answerNotFound);

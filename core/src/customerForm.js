@@ -28,6 +28,12 @@ export function findRepeat(customers, { id, name, phone }) {
   return sameName ? { customer: sameName, field: 'name' } : null;
 }
 
+const TRAILING_NUMBER = /\s(\+?\d[\d\s-]{9,})$/;
+
 /** The form's first values after a search that found nobody: digits are a number, not a name. */
-export const fieldsOfSearch = (query) =>
-  /^[\d\s+()-]+$/.test(plainDigits(query)) ? { phone: query } : { name: query };
+export function fieldsOfSearch(query) {
+  const text = plainDigits(query);
+  if (/^[\d\s+()-]+$/.test(text)) return { phone: query };
+  const number = TRAILING_NUMBER.exec(text);
+  return number ? { name: text.slice(0, number.index), phone: number[1] } : { name: query };
+}

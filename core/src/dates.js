@@ -20,6 +20,9 @@ export const toStamp = (ms) => new Date(ms).toISOString();
 export const stampAfter = (previousStamp, nowMs) =>
   toStamp(previousStamp ? Math.max(nowMs, Date.parse(previousStamp) + 1) : nowMs);
 
+/** More than a slow answer or a little drift can explain. */
+export const clockIsWrong = (phoneMs, serverMs) => Math.abs(phoneMs - serverMs) > 60 * 60 * 1000;
+
 export const dayInIndia = (at) => wallClockInIndia(at).toISOString().slice(0, 10);
 
 export function timeInIndia(at) {

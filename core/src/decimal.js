@@ -3,6 +3,10 @@ import { plainDigits } from './text.js';
 const DECIMAL = /^([\d,]*)(?:\.(\d*))?$/;
 const INDIAN_OR_WESTERN_GROUPS = /^(?:\d{1,2}(?:,\d{2})*|\d{1,3}(?:,\d{3})*),\d{3}$/;
 
+/** True for "12,5", whose comma may have been meant as a decimal point. */
+export const hasStrayComma = (whole) =>
+  whole.includes(',') && !INDIAN_OR_WESTERN_GROUPS.test(whole);
+
 /**
  * Reads a typed, unsigned decimal as an exact count of 10^-places.
  * Gives `{ value }`, or `{ error }`: empty, negative, not_a_number, comma or decimals.
@@ -13,7 +17,7 @@ export function parseDecimal(typed, places) {
   if (/^[-−–]/.test(text)) return { error: 'negative' };
   const [, whole, typedFraction = ''] = DECIMAL.exec(text) ?? [];
   if (whole === undefined || !/\d/.test(text)) return { error: 'not_a_number' };
-  if (whole.includes(',') && !INDIAN_OR_WESTERN_GROUPS.test(whole)) return { error: 'comma' };
+  if (hasStrayComma(whole)) return { error: 'comma' };
   if (typedFraction.length > places) return { error: 'decimals' };
   return { value: Number(whole.replaceAll(',', '') + typedFraction.padEnd(places, '0')) };
 }

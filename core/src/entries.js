@@ -40,14 +40,15 @@ export function revisionOf(entry, { id, changes }, nowMs) {
 export const changesAnything = (entry, changes) =>
   EDITABLE.some((field) => changes[field] !== undefined && changes[field] !== entry[field]);
 
+const changesValues = (entry, version) =>
+  changesAnything(entry, { ...version, deleted: undefined });
+
 /**
  * What a line said before its last edit, as far as that differs: `{ type, amountPaise }`, `date`
  * or `note`. Null when it was never edited; deleting and restoring alone are no edit.
  */
 export function previousValues({ current, earlier }) {
-  const before = earlier.findLast((version) =>
-    changesAnything(current, { ...version, deleted: undefined }),
-  );
+  const before = earlier.findLast((version) => changesValues(current, version));
   if (!before) return null;
   const { type, amountPaise, date, note } = before;
   return {
@@ -57,13 +58,15 @@ export function previousValues({ current, earlier }) {
   };
 }
 
-/** Each version of a line, newest first, with the `event` that made it. */
+/** Each version of a line that changed something, newest first, with the `event` that made it. */
 export function historyOf({ current, earlier }) {
-  const versions = [...earlier, current];
+  const versions = [...earlier, current].filter(
+    (version, index, all) => index === 0 || changesAnything(all[index - 1], version),
+  );
   const eventOf = (version, previous) => {
     if (version.deleted) return 'deleted';
     if (!version.revises) return 'written';
-    return previous?.deleted ? 'restored' : 'edited';
+    return previous?.deleted && !changesValues(previous, version) ? 'restored' : 'edited';
   };
   return versions
     .map((version, index) => ({ ...version, event: eventOf(version, versions[index - 1]) }))

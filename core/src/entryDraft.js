@@ -1,5 +1,5 @@
 import { textUpTo } from './fields.js';
-import { amountOfSum, ERASE, isOperator, pressKey, workingOf } from './keypad.js';
+import { amountOfSum, ERASE, isOperator, isWorkingOf, pressKey, workingOf } from './keypad.js';
 import { signedPaise } from './ledger.js';
 import { MAX_NOTE_LENGTH } from './limits.js';
 import { checkAmount, rupeesAsTyped } from './money.js';
@@ -11,13 +11,23 @@ import { checkAmount, rupeesAsTyped } from './money.js';
 
 export const blankDraft = (type, date) => ({ type, sum: '', date, note: '' });
 
-export const draftOfEntry = ({ type, amountPaise, date, note }) => ({
-  type,
-  sum: rupeesAsTyped(amountPaise),
-  date,
-  note: note ?? '',
-  offered: true,
-});
+/** A note that is only the amount's own sum goes with the amount, and so leaves when that changes. */
+export function draftOfEntry({ type, amountPaise, date, note }) {
+  const working = note && isWorkingOf(note, amountPaise) ? note : null;
+  return withOffer({ type, date, note: working ? '' : (note ?? '') }, amountPaise, working);
+}
+
+/** The draft after its entry changed from `before` to `after`. What the owner typed stays. */
+export function followChange(draft, before, after) {
+  const [was, now] = [draftOfEntry(before), draftOfEntry(after)];
+  const following = (field) => (draft[field] === was[field] ? now : draft);
+  return {
+    ...following('sum'),
+    type: following('type').type,
+    date: following('date').date,
+    note: following('note').note,
+  };
+}
 
 export function withKey({ type, sum, date, note, offered }, key) {
   const startsAfresh = offered && key !== ERASE && !isOperator(key);

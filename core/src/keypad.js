@@ -1,9 +1,10 @@
-import { divideHalfUp, groupIndian } from './decimal.js';
+import { divideHalfUp, groupIndian, hasStrayComma } from './decimal.js';
 import { MAX_NOTE_LENGTH } from './limits.js';
 import { checkAmount } from './money.js';
 import { plainDigits } from './text.js';
 
-// A "sum" is what the keypad has typed so far: digits, dots, +, − and ×.
+// A "sum" is what the keypad has typed so far: digits, dots, +, − and ×, and from a hardware
+// keyboard commas.
 
 export const ERASE = 'erase';
 
@@ -15,7 +16,7 @@ const HARDWARE_SPELLINGS = { '-': '−', '*': '×', x: '×', X: '×' };
 /** The keypad key that a hardware keyboard's character stands for, or null. */
 export function keyOfCharacter(character) {
   const key = HARDWARE_SPELLINGS[character] ?? plainDigits(character);
-  return /^[\d.+−×]$/.test(key) ? key : null;
+  return /^[\d.,+−×]$/.test(key) ? key : null;
 }
 
 export const isOperator = (key) => key !== ERASE && OPERATOR.test(key);
@@ -29,13 +30,13 @@ export function pressKey(sum, key) {
   if (sum.length >= MAX_NOTE_LENGTH) return { value: sum, error: 'sum_too_long' };
   if (isOperator(key)) return { value: sum === '' ? sum : withoutOpenOperator(sum) + key };
   const [, decimals] = sum.split(OPERATOR).at(-1).split('.');
-  if (key === '.' && decimals !== undefined) return { value: sum };
+  if ((key === '.' || key === ',') && decimals !== undefined) return { value: sum };
   if (decimals?.length === MAX_DECIMALS) return { value: sum, error: 'sum_decimals' };
   return { value: sum + key };
 }
 
 function thousandthsOf(number) {
-  const [whole, decimals = ''] = number.split('.');
+  const [whole, decimals = ''] = number.replaceAll(',', '').split('.');
   return BigInt(whole + decimals.padEnd(MAX_DECIMALS, '0'));
 }
 
@@ -58,8 +59,11 @@ export function paiseOfSum(sum) {
 }
 
 /** Gives `{ value }` in paise when the sum is an amount that can be saved, otherwise `{ error }`. */
-export const amountOfSum = (sum) =>
-  finished(sum) === '' ? { error: 'amount_empty' } : checkAmount(paiseOfSum(sum));
+export function amountOfSum(sum) {
+  if (finished(sum) === '') return { error: 'amount_empty' };
+  const wholes = sum.split(OPERATOR).map((number) => number.split('.')[0]);
+  return wholes.some(hasStrayComma) ? { error: 'amount_comma' } : checkAmount(paiseOfSum(sum));
+}
 
 /** The working that is worth keeping as a note: null for a single number. */
 export const workingOf = (sum) => (OPERATOR.test(finished(sum)) ? finished(sum) : null);
@@ -71,6 +75,13 @@ export function wholeRupeeOffer(sum) {
   return checkAmount(divideHalfUp(paise, 100) * 100).value ?? null;
 }
 
+const NUMBER = String.raw`[\d,]*(?:\.\d{0,${MAX_DECIMALS}})?`;
+const WHOLE_SUM = new RegExp(`^${NUMBER}(?:${OPERATOR.source}${NUMBER})+$`);
+
+/** Whether `text` is a sum that comes to `paise`, exactly or as its whole rupee. */
+export const isWorkingOf = (text, paise) =>
+  WHOLE_SUM.test(text) && [amountOfSum(text).value, wholeRupeeOffer(text)].includes(paise);
+
 /** A single number as far as it is typed, grouped: "123456.5" → "1,23,456.5", "12." → "12.". */
 export const groupedNumber = (number) =>
-  number.replace(/^\d*/, (whole) => groupIndian(BigInt(whole)));
+  number.includes(',') ? number : number.replace(/^\d*/, (whole) => groupIndian(BigInt(whole)));

@@ -16,13 +16,13 @@ export const KHATA_SORTS = Object.keys(ORDERS);
 export const KHATA_FILTERS = ['all', 'owes', 'advance', 'settled'];
 export const DEFAULT_KHATA_VIEW = { sort: 'balance', filter: 'all' };
 
-const passes = (customer, filter) =>
+export const passesFilter = (customer, filter) =>
   filter === 'all' || standingOf(customer.balancePaise) === filter;
 
 /** The customers that a view shows, in its order. */
 export const arrangeCustomers = (customers, { sort, filter }) =>
   customers
-    .filter((customer) => isListed(customer) && passes(customer, filter))
+    .filter((customer) => isListed(customer) && passesFilter(customer, filter))
     .sort((a, b) => ORDERS[sort](a, b) || byName(a, b));
 
 /**

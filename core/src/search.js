@@ -11,6 +11,7 @@ const WORD_END = `(?![${LETTERS}])`;
 const QUERY_WORD = /\d+|[^\s!-@[-`{-~‘’“”।]+/g;
 const PHONE_NUMBER = /^[\d\s()+-]+$/;
 const DIALLING_PREFIX = /^(?:\+(?:91?)?|0091|0(?=\d{4})|91(?=\d{5}))/;
+const INITIALS = /^[b-df-hj-np-tv-z]{2,3}$/i;
 const SHORTEST_ENDING = 3;
 
 // Lower comes first.
@@ -67,6 +68,18 @@ function phoneRanker(query) {
     Math.min(digits?.startsWith(number) ? SAME_WORD : NO_MATCH, byWords(text, digits));
 }
 
+/** Spaces come and go: "sharma ji" is Sharmaji, and "rk" is R. K. Traders. */
+function nameRanker(query) {
+  const respaced = INITIALS.test(query) ? Array.from(query).join(' ') : query.replaceAll(' ', '');
+  const byWords = wordsRanker(query);
+  if (respaced === query) return byWords;
+  const asRespaced = pattern(WORD_START + respaced.split(' ').map(literally).join('[. ]+'));
+  return (text, digits) => {
+    const rank = byWords(text, digits);
+    return rank > BEGINS_WORD && asRespaced.test(text) ? BEGINS_WORD : rank;
+  };
+}
+
 const nameOf = (item) => item.name;
 const phoneOf = (item) => item.phone;
 
@@ -77,7 +90,7 @@ const phoneOf = (item) => item.phone;
 export function searchByName(items, typed, { textOf = nameOf, digitsOf = phoneOf } = {}) {
   const query = tidyText(plainDigits(typed.slice(0, 2 * MAX_NAME_LENGTH)));
   if (query === '') return items;
-  const rankOf = PHONE_NUMBER.test(query) ? phoneRanker(query) : wordsRanker(query);
+  const rankOf = PHONE_NUMBER.test(query) ? phoneRanker(query) : nameRanker(query);
   const ranks = Array.from({ length: NO_MATCH }, () => []);
   for (const item of items) ranks[rankOf(textOf(item), digitsOf(item))]?.push(item);
   return ranks.flat();

@@ -4,8 +4,8 @@ import { balanceOf, withRunningBalances } from './ledger.js';
 
 export const STATEMENT_PERIODS = ['thisMonth', 'lastMonth', 'sinceSettled', 'all', 'custom'];
 
-function rangeOf({ period, from, to }, today) {
-  if (period === 'thisMonth') return { from: monthRange(today).from, to: today };
+function rangeOf({ period, from, to }, today, latestDay) {
+  if (period === 'thisMonth') return { from: monthRange(today).from, to: latestDay };
   if (period === 'lastMonth') return monthRange(today, -1);
   return period === 'custom' ? { from, to } : null;
 }
@@ -21,17 +21,19 @@ const afterLastSettled = (rows) =>
 export function statementOf(lines, choice, today) {
   const live = lines.filter((line) => !line.current.deleted);
   const all = withRunningBalances(live, balanceOf(live)).reverse();
-  const range = rangeOf(choice, today);
+  // A phone with a wrong clock may have dated entries ahead, and they are part of the balance.
+  const lastDate = all.at(-1)?.current.date;
+  const latestDay = lastDate > today ? lastDate : today;
+  const range = rangeOf(choice, today, latestDay);
   const countWhere = (holds) => all.filter((row) => holds(row.current.date)).length;
 
   let start = choice.period === 'sinceSettled' ? afterLastSettled(all) : 0;
   if (range) start = countWhere((date) => date < range.from);
   const rows = all.slice(start, range ? countWhere((date) => date <= range.to) : all.length);
   const openingPaise = all[start - 1]?.balancePaise ?? 0;
-  const lastDate = rows.at(-1)?.current.date ?? today;
 
   return {
-    ...(range ?? { from: rows[0]?.current.date ?? today, to: lastDate > today ? lastDate : today }),
+    ...(range ?? { from: rows[0]?.current.date ?? today, to: latestDay }),
     openingPaise,
     rows,
     ...turnoverOf(rows),

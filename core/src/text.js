@@ -25,3 +25,7 @@ export const fitsLength = (text, most) =>
 
 /** False for a NUL or half a surrogate pair, which no database returns as it was given. */
 export const isStorableText = (text) => !UNSTORABLE.test(text);
+
+/** The text, or its start and "…" if it has more than `most` code points. */
+export const shortened = (text, most) =>
+  fitsLength(text, most) ? text : `${Array.from(text).slice(0, most).join('').trimEnd()}…`;

@@ -5,6 +5,7 @@ import {
   balanceApartFrom,
   blankDraft,
   draftOfEntry,
+  followChange,
   fullBalanceOffer,
   problemWhileTyping,
   readDraft,
@@ -71,4 +72,34 @@ test('a note takes 200 characters, counting an emoji as one', () => {
   const withNote = (note) => readDraft({ ...pressing('5'), note });
   assert.equal(withNote('🙂'.repeat(200)).value.note, '🙂'.repeat(200));
   assert.deepEqual(withNote('a'.repeat(201)), { error: 'note_too_long' });
+});
+
+test('a note that was the amount’s sum goes when the amount changes, and no other note does', () => {
+  const noteAfter = (note, keys) =>
+    readDraft(pressing(keys, draftOfEntry({ ...entry, note }))).value.note;
+  assert.deepEqual(
+    ['', '9'].map((keys) => noteAfter('450+50', keys)),
+    ['450+50', null],
+  );
+  assert.equal(noteAfter('499.5+0.2', '9'), null);
+  assert.deepEqual(
+    ['2+2', '500', '1.23456+2'].map((note) => noteAfter(note, '9')),
+    ['2+2', '500', '1.23456+2'],
+  );
+});
+
+test('a draft follows another phone’s change, but for what the owner has typed', () => {
+  const corrected = { ...entry, amountPaise: 5000, note: 'theirs' };
+  const followed = (draft) => readDraft(followChange(draft, entry, corrected)).value;
+  const same = { type: 'credit', date: DAY };
+  assert.deepEqual(followed({ ...draftOfEntry(entry), note: 'mine' }), {
+    ...same,
+    amountPaise: 5000,
+    note: 'mine',
+  });
+  assert.deepEqual(followed(pressing('70', draftOfEntry(entry))), {
+    ...same,
+    amountPaise: 7000,
+    note: 'theirs',
+  });
 });

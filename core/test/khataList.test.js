@@ -92,7 +92,8 @@ test('a repeated number or name points to the customer who has it', () => {
   assert.equal(repeatOf({ id: 'Bala', name: 'Bala', phone: '9876543210' }), null);
 });
 
-test('a fruitless search starts the form as a name or as a number', () => {
+test('a fruitless search starts the form with a name, a number or both', () => {
+  assert.deepEqual(fieldsOfSearch('Suresh 98765 43210'), { name: 'Suresh', phone: '98765 43210' });
   assert.deepEqual(['Raju 2', '+91 ९८७६५'].map(fieldsOfSearch), [
     { name: 'Raju 2' },
     { phone: '+91 ९८७६५' },

@@ -191,3 +191,14 @@ test('"since last settled" starts after the last zero, or shows what the last pa
   assert.deepEqual(statement([...rows, ['2026-11-03', -100]], since).balances, [80, 100, 0]);
   assert.deepEqual(statement([], since).balances, []);
 });
+
+test('this month closes at the balance, even with an entry dated ahead by a wrong clock', () => {
+  const { to, closingPaise } = statement(
+    [
+      ['2026-12-01', -100],
+      ['2027-12-01', 500],
+    ],
+    { period: 'thisMonth' },
+  );
+  assert.deepEqual([to, closingPaise], ['2027-12-01', 40000]);
+});

@@ -141,3 +141,13 @@ it('finds any name by its own text, whatever it holds', () => {
     { seed: 3, numRuns: 500 },
   );
 });
+
+it('finds a name with its spaces and dots typed or left out', () => {
+  for (const [query, name] of [
+    ['sharma ji', 'Sharmaji'],
+    ['rk', 'R.K. Traders'],
+    ['r k', 'RK Traders'],
+  ]) {
+    assert.deepEqual(searchByName([{ name }, { name: 'Suresh' }], query), [{ name }], query);
+  }
+});

@@ -14,8 +14,8 @@ export function createSignInApi({ baseUrl }) {
 }
 
 /** The calls of one account. Its tokens stay inside, so no call goes out as someone else. */
-export function createAccountApi({ baseUrl, tokens, onToken }) {
-  const client = createHttpClient(baseUrl);
+export function createAccountApi({ baseUrl, tokens, onToken, onServerTime }) {
+  const client = createHttpClient(baseUrl, onServerTime);
   const { refreshToken } = tokens;
   let { token } = tokens;
   let refreshing = null;

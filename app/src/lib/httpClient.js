@@ -26,14 +26,17 @@ function toApiError({ code, request, response }) {
 }
 
 /** An axios instance whose calls give the answer's body or throw an ApiError. */
-export function createHttpClient(baseUrl) {
+export function createHttpClient(baseUrl, onServerTime) {
   const client = axios.create({
     baseURL: baseUrl,
     timeout: TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
   client.interceptors.response.use(
-    (response) => response.data,
+    ({ data, headers }) => {
+      if (headers.date) onServerTime?.(Date.parse(headers.date));
+      return data;
+    },
     (error) => Promise.reject(toApiError(error)),
   );
   return client;

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ScreenPlace } from '../components/navigation/ScreenPlace';
 import { TabBar } from '../components/navigation/TabBar';
+import { shieldTaps } from '../stores/feedbackStore';
 import { colors } from '../theme';
 import * as billing from './billing/routes';
 import * as khata from './khata/routes';
@@ -35,7 +36,11 @@ function Home() {
 /** The signed-in app: five tabs, and each area's further screens stacked above them. */
 export function Navigator() {
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onStateChange={shieldTaps}
+    >
       <Stack.Navigator
         screenOptions={OWN_HEADERS}
         screenLayout={({ children }) => <ScreenPlace>{children}</ScreenPlace>}

@@ -6,20 +6,21 @@ import { errorText } from '../i18n/format';
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 10_000;
 // About the gap between the two taps of a double tap.
-const TAP_SHIELD_MS = 300;
+const TAP_SHIELD_MS = 350;
 const IOS_DISMISSAL_MS = 150;
 
-/** `sheets` lists the open sheets, topmost last; `shielded` swallows taps just after one closes. */
+/** `sheets` lists the open sheets, topmost last; `shieldedSpot` is where taps are swallowed. */
 export const useFeedbackStore = create(() => ({
   toast: null,
   question: null,
   sheets: [],
-  shielded: false,
+  shieldedSpot: null,
 }));
 
 const { getState, setState } = useFeedbackStore;
 let toastTimer;
 let shieldTimer;
+let lastTap = null;
 
 export function hideToast() {
   clearTimeout(toastTimer);
@@ -38,9 +39,10 @@ export function showToast({ message, tone = 'success', action }) {
 export const showError = (error) =>
   showToast({ message: errorText(error, i18n.t), tone: 'danger' });
 
-export function showUndoToast(message, undo) {
+/** `word` is 'undo' or 'redo'. */
+export function showUndoToast(message, undo, word = 'undo') {
   const onPress = () => undo().catch(showError);
-  showToast({ message, action: { testID: 'undo', label: i18n.t('common.undo'), onPress } });
+  showToast({ message, action: { testID: word, label: i18n.t(`common.${word}`), onPress } });
 }
 
 /**
@@ -74,11 +76,15 @@ export const confirmDiscard = (t) =>
     tone: 'warning',
   });
 
-/** Keeps the second half of a double tap on Save from pressing what takes the button's place. */
+export function noteTap(spot) {
+  lastTap = spot;
+}
+
+/** Keeps the second half of a double tap from pressing whatever has taken the button's place. */
 export function shieldTaps() {
   clearTimeout(shieldTimer);
-  shieldTimer = setTimeout(() => setState({ shielded: false }), TAP_SHIELD_MS);
-  setState({ shielded: true });
+  shieldTimer = setTimeout(() => setState({ shieldedSpot: null }), TAP_SHIELD_MS);
+  setState({ shieldedSpot: lastTap });
 }
 
 /** Whether a question or a later sheet stands over this one. */
@@ -87,6 +93,7 @@ export const isCovered = ({ sheets, question }, id) =>
 
 /** Notes an open sheet, and gives the call that notes its closing. */
 export function registerSheet(id) {
+  shieldTaps();
   setState({ sheets: [...getState().sheets, id] });
   return () => {
     shieldTaps();

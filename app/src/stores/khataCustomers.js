@@ -1,11 +1,21 @@
+import { passesFilter } from '@kirana/core/khataList';
 import { i18n } from '../i18n';
-import { currentBook } from './bookStore';
+import { currentBook, useBookStore } from './bookStore';
 import { showUndoToast } from './feedbackStore';
-import { putInSpotlight, rearrangeKhata } from './khataStore';
+import {
+  chooseKhataView,
+  customerById,
+  putInSpotlight,
+  rearrangeKhata,
+  useKhataStore,
+} from './khataStore';
 
 const { t } = i18n;
 
 function reveal(customerId) {
+  const customer = customerById(customerId)(useBookStore.getState());
+  if (!passesFilter(customer, useKhataStore.getState().view.filter))
+    chooseKhataView({ filter: 'all' });
   rearrangeKhata();
   putInSpotlight({ customerId, reveal: true });
 }

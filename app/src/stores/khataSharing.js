@@ -6,6 +6,7 @@ import { shareKhataCsv } from '../services/documents/khataExport';
 import { sharePdf } from '../services/documents/sharePdf';
 import { statementHtml } from '../services/documents/statementDocument';
 import { currentBook, useBookStore } from './bookStore';
+import { readBillNumber } from './khataEntries';
 
 const { t } = i18n;
 const CHANNELS = { whatsApp: openWhatsApp, sms: openSms };
@@ -29,10 +30,16 @@ export async function openReminder(customer, channel) {
 
 export const readRemindedAt = (customerId) => currentBook().readNote(reminderNote(customerId));
 
-export const shareStatement = (customer, statement) =>
-  sharePdf({
+async function withBillNumber(row) {
+  return row.current.billId ? { ...row, billNumber: await readBillNumber(row.current) } : row;
+}
+
+export async function shareStatement(customer, shown) {
+  const statement = { ...shown, rows: await Promise.all(shown.rows.map(withBillNumber)) };
+  await sharePdf({
     html: statementHtml({ shop: currentShop(), customer, statement, t, language: i18n.language }),
-    fileName: `${customer.name} ${statement.to}.pdf`,
+    fileName: `${customer.name} ${statement.to}`,
   });
+}
 
 export const exportKhata = () => shareKhataCsv({ book: currentBook(), t });

@@ -42,5 +42,11 @@ export function putInSpotlight(spotlight) {
   setState({ spotlight });
 }
 
+/** Calls `listener` at each save, and gives the call that stops that. */
+export const onKhataSave = (listener) =>
+  useKhataStore.subscribe(({ spotlight }, previous) => {
+    if (spotlight && spotlight !== previous.spotlight) listener();
+  });
+
 export const customerById = (id) => (state) =>
   state.customers.find((customer) => customer.id === id);

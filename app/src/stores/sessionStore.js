@@ -12,7 +12,7 @@ import { becomeOnlyWriter } from '../services/writerLock';
 import { attachBook, detachBook } from './bookStore';
 import { hideToast, useFeedbackStore } from './feedbackStore';
 import { loadSettings, useSettingsStore } from './settingsStore';
-import { startSync, stopSync } from './syncStore';
+import { noteServerTime, startSync, stopSync } from './syncStore';
 
 /**
  * `stage` is 'starting', 'otherTab', 'failed', 'signedOut', 'shopSetup' or 'open'.
@@ -57,6 +57,7 @@ async function openAccount(session) {
   owner.api = createAccountApi({
     baseUrl: apiAddress().value,
     tokens: session,
+    onServerTime: noteServerTime,
     // Not awaited: the step whose turn it is may be waiting for this very request to end.
     onToken: (token) => void whileSignedIn(owner, () => remember(owner, { token })).catch(() => {}),
   });

@@ -1,10 +1,17 @@
+import { clockIsWrong } from '@kirana/core/dates';
 import { create } from 'zustand';
 import { watchForeground } from '../services/foreground';
 import { watchOnline } from '../services/network';
 import { createSyncEngine } from '../services/sync/engine';
 import { currentBook } from './bookStore';
 
-const AT_REST = { phase: 'idle', lastSyncedAt: null, downloaded: 0, errorCode: null };
+const AT_REST = {
+  phase: 'idle',
+  lastSyncedAt: null,
+  downloaded: 0,
+  errorCode: null,
+  wrongClock: false,
+};
 
 /** The state of the signed-in account's sync engine. */
 export const useSyncStore = create(() => AT_REST);
@@ -35,5 +42,8 @@ export async function stopSync() {
 
 /** For Retry and pull-to-refresh. Resolves when the attempt is over, and never rejects. */
 export const syncNow = async () => running?.engine.syncNow();
+
+export const noteServerTime = (serverMs) =>
+  useSyncStore.setState({ wrongClock: clockIsWrong(Date.now(), serverMs) });
 
 export const dismissRestored = () => currentBook().dismissRestored();

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { idsOfMove, lastMoveOf } from '@kirana/core/moves';
 import { aShop, pullAll } from '../../../backend/test/support/records.js';
 import { createFakeClock, HOUR_MS, NOW, TODAY, YEAR_MS } from './support/fakeClock.js';
 import {
@@ -87,6 +88,41 @@ describe('two phones', () => {
     await syncAll(other, phone);
     for (const one of [phone, other]) assert.deepEqual(await balancesOf(one, customerId), [450]);
   });
+
+  for (const firstUndoes of [false, true]) {
+    test(`that make the same move offline count it once${firstUndoes ? ', though the first undid it' : ''}`, async () => {
+      const { phone, server, customerId } = await phoneWithShop();
+      const toCustomerId = await addCustomer(phone.book, 'Anita');
+      await phone.book.addEntry(entryOf(customerId, 500));
+      await phone.sync();
+      const later = await syncedPhone(server, { clock: createFakeClock(NOW + HOUR_MS) });
+      async function move({ book, lines }) {
+        const [line] = await lines(customerId);
+        const ids = idsOfMove(line, toCustomerId, randomUUID());
+        return book.moveEntry({ ...ids, entry: line.current, toCustomerId });
+      }
+      const moved = await move(phone);
+      if (firstUndoes)
+        await phone.book.undoMove({
+          ...moved,
+          restorationId: randomUUID(),
+          removalId: randomUUID(),
+        });
+      await move(later);
+      await syncAll(phone, later, phone);
+      for (const one of [phone, later]) {
+        assert.deepEqual(
+          [await balancesOf(one, customerId), await balancesOf(one, toCustomerId)],
+          [[], [500]],
+        );
+        const { way, customer } = lastMoveOf(
+          (await one.lines(toCustomerId))[0],
+          one.state().customers,
+        );
+        assert.deepEqual([way, customer.id], ['from', customerId]);
+      }
+    });
+  }
 
   test('let an edit beat a stamp from a clock a year ahead', async () => {
     const { phone, server, customerId } = await phoneWithShop();

@@ -75,7 +75,7 @@ test('from the list, the sheet names the customer and shows where the sum leaves
   await type('khata-search', 'रमेश');
   await pressInRow(RAMESH, 'row-gave');
   const sheet = within(await screen.findByTestId('entry-sheet'));
-  expect(sheet.getByText('Ramesh Traders · …3210')).toBeOnTheScreen();
+  expect(sheet.getByText('Ramesh Traders · ••3210')).toBeOnTheScreen();
   expect(sheet.getByText(/^Last: Gave ₹1,000, today \d+:\d\d [ap]m$/)).toBeOnTheScreen();
 
   await typeSum('2.5×41+30');
@@ -110,6 +110,8 @@ test('a double tap on Save makes one entry, and Undo takes it back', async () =>
   await press('undo');
   await expectRunningBalances([]);
   await expectText('customer-balance', 'Settled ₹0');
+  await press('redo');
+  await expectRunningBalances(['Owes ₹75']);
 });
 
 test('the full balance settles a customer in one chip, with a haptic tick', async () => {

@@ -1,7 +1,18 @@
 import { dayInIndia, monthRange } from '@kirana/core/dates';
+import { revisionOf } from '@kirana/core/entries';
+import { newId } from '@kirana/core/ids';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { openNewShop, phone, press, type, untilGone } from './support/app';
+import {
+  openNewShop,
+  otherPhone,
+  phone,
+  press,
+  setAppState,
+  type,
+  untilGone,
+  untilSynced,
+} from './support/app';
 import { expectText, rowOf, tap } from './support/counter';
 import {
   addCustomer,
@@ -18,11 +29,12 @@ const lastMonth = () => monthRange(dayInIndia(Date.now()), -1);
 
 /** Anu's page, after ₹500 credit and ₹200 payment. */
 async function openAnu(others = []) {
-  await openNewShop();
+  const number = await openNewShop();
   for (const name of ['Anu', ...others]) await addCustomer(name);
   await openCustomer('Anu');
   await enter('gave-credit', '500');
   await enter('got-payment', '200');
+  return number;
 }
 
 async function redateToLastMonth(text) {
@@ -85,8 +97,45 @@ test('an entry moves to another customer, and back with Undo', async () => {
 
   await press('undo');
   await expectRunningBalances(['Owes ₹300', 'Owes ₹500']);
+  await expectText('entry-moved', /Was once moved to Bala/);
   await press('go-back');
   expect(await rowOf('customer-row', 'Bala')).toHaveTextContent(/Settled ₹0/);
+});
+
+test('a moved entry says where it went and came from, and cannot be restored twice over', async () => {
+  await openAnu(['Bala']);
+  await openEntry('Gave ₹500');
+  await press('entry-move');
+  await tap(await rowOf('picker-row', 'Bala'));
+  await untilGone('entry-sheet');
+  await chooseFromMenu('toggle-deleted');
+  await openEntry('Moved to Bala');
+  await expectText('entry-held', /now stands with Bala/);
+  expect(screen.queryByTestId('entry-restore')).not.toBeOnTheScreen();
+
+  await press('sheet-close');
+  await press('go-back');
+  await openCustomer('Bala');
+  await expectText('entry-moved', /Moved from Anu/);
+});
+
+test('an open edit takes up another phone’s correction instead of overwriting it', async () => {
+  const number = await openAnu();
+  await untilSynced();
+  await openEntry('Gave ₹500');
+  await type('entry-note', 'Rice');
+  const api = await otherPhone(number);
+  const credit = (await api.pull()).ledgerEntries.find((entry) => entry.type === 'credit');
+  await api.push({
+    ledgerEntries: [
+      revisionOf(credit, { id: newId(), changes: { amountPaise: 250_00 } }, Date.now()),
+    ],
+  });
+  await setAppState('background');
+  await setAppState('active');
+  await expectText('entry-amount', '₹250');
+  await saveEntry();
+  expect(await rowOf('entry-row', 'Rice')).toHaveTextContent(/Gave ₹250/);
 });
 
 test('Remind asks for a missing number, opens WhatsApp or SMS, and notes when', async () => {

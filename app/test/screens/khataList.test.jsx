@@ -59,6 +59,10 @@ test('the order and filter are remembered, and a search looks past the filter', 
   await expectCustomers(['Chitra']);
   await type('khata-search', '7766');
   await expectCustomers(['Anu']);
+
+  // A new customer whom the filter would hide is shown.
+  await addCustomer('Dev');
+  await expectCustomers(['Anu', 'Bala', 'Chitra', 'Dev']);
 });
 
 test('a search that finds nobody offers to add that name', async () => {
@@ -88,7 +92,8 @@ test('copying from paper counts as it goes, points to a repeat, and adds up behi
   await press('customer-save-another');
   await expectText('added-so-far', /2 customers added · Owes ₹1,200 · Advance ₹50/);
 
-  await press('sheet-close');
+  await press('customer-save');
+  await untilGone('customer-save');
   await press('open-dues');
   await expectText('dues-receivable', '₹1,200');
   await expectText('dues-advances', '₹50');

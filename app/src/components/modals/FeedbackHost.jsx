@@ -1,14 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import { useFeedbackStore } from '../../stores/feedbackStore';
+import { Platform, StyleSheet, View } from 'react-native';
+import { noteTap } from '../../stores/feedbackStore';
 import { ConfirmDialog } from './ConfirmDialog';
+import { TapShield } from './TapShield';
 
-/** Mounted once, after the screens. */
-export function FeedbackHost() {
-  const shielded = useFeedbackStore((state) => state.shielded);
+const TAP_LISTENER = {
+  [Platform.OS === 'web' ? 'onPointerDown' : 'onTouchStart']: ({ nativeEvent }) =>
+    noteTap({ x: nativeEvent.pageX, y: nativeEvent.pageY }),
+};
+
+/** Mounted once, around the screens. Taps inside their sheets reach it too. */
+export function FeedbackHost({ children }) {
   return (
-    <>
-      {shielded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    <View style={styles.fill} {...TAP_LISTENER}>
+      {children}
+      <TapShield />
       <ConfirmDialog />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,7 +2,6 @@ import { useEffect, useId, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -24,11 +23,11 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { ConfirmDialog } from './ConfirmDialog';
+import { releaseFocus } from './releaseFocus';
+import { TapShield } from './TapShield';
 
 // A short rise, not a slide from the edge: a finger already on its way must find its key in place.
 const RISE = { from: 24, duration: 120 };
-// The second half of a double tap on whatever opened the sheet lands on the scrim.
-const SCRIM_DEAF_MS = 400;
 const IN_BROWSER = Platform.OS === 'web';
 
 /**
@@ -52,13 +51,9 @@ export function Sheet({
   const bottomInset = useBottomInset();
   // A phone hides a covered modal from its screen reader by itself.
   const covered = useFeedbackStore((state) => IN_BROWSER && isCovered(state, id));
-  const [openedAt] = useState(Date.now);
   const [rise] = useState(() => new Animated.Value(RISE.from));
 
-  // A keyboard that is up already would cover the sheet, which hears only of its coming and going.
-  useLayoutEffect(() => {
-    if (!IN_BROWSER) Keyboard.dismiss();
-  }, []);
+  useLayoutEffect(releaseFocus, []);
   useEffect(() => registerSheet(id), [id]);
   useEffect(() => {
     const useNativeDriver = !IN_BROWSER;
@@ -88,7 +83,7 @@ export function Sheet({
           aria-hidden
           focusable={false}
           style={StyleSheet.absoluteFill}
-          onPress={() => Date.now() - openedAt > SCRIM_DEAF_MS && askToClose()}
+          onPress={askToClose}
         />
         <Animated.View
           testID={testID}
@@ -133,6 +128,7 @@ export function Sheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      <TapShield />
       <ConfirmDialog sheetId={id} />
     </Modal>
   );

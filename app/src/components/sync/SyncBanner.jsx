@@ -38,8 +38,10 @@ export function SyncBanner({ style }) {
   const navigation = useNavigation();
   const restored = useBookStore((book) => book.restored);
   const rejectedCount = useBookStore((book) => book.rejected.length);
+  const wrongClock = useSyncStore((sync) => sync.wrongClock);
 
   const notices = [
+    wrongClock && { testID: 'wrong-clock', tone: 'warning', message: t('sync.wrongClock') },
     restored && {
       testID: 'sync-restored',
       message: t('sync.restored'),

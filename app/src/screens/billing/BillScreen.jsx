@@ -8,7 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useTask } from '../../hooks/useTask';
 import { placeOfBill, saveBill } from '../../stores/billStore';
 import { useBookStore } from '../../stores/bookStore';
-import { confirm, shieldTaps } from '../../stores/feedbackStore';
+import { confirm } from '../../stores/feedbackStore';
 import { IncompleteNotice } from '../stock/IncompleteNotice';
 import { ProductBrowser } from '../stock/ProductBrowser';
 import { useCatalogue } from '../stock/useCatalogue';
@@ -46,7 +46,6 @@ function BillForm({ navigation, id, shop, catalogue, onFinished }) {
   async function saveValid(bill) {
     if (!(await keepsGstin(bill.buyerGstin, t))) return;
     const saved = await saveBill(bill);
-    shieldTaps();
     navigation.navigate('BillView', placeOfBill(saved));
     onFinished();
   }

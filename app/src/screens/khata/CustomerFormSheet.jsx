@@ -84,7 +84,12 @@ export function CustomerFormSheet({
             onPress={saveAndStay}
           />
         )}
-        <Button grow testID="customer-save" label={t('common.save')} onPress={saveAndClose} />
+        <Button
+          grow
+          testID="customer-save"
+          label={t('common.save')}
+          onPress={addedIds.length > 0 && !formState.isDirty ? onClose : saveAndClose}
+        />
       </Row>
     </>
   );

@@ -12,7 +12,7 @@ import { ReadPending } from '../../components/ui/ReadPending';
 import { Screen } from '../../components/ui/Screen';
 import { useTask } from '../../hooks/useTask';
 import { useBookStore } from '../../stores/bookStore';
-import { confirm, confirmDiscard, shieldTaps, showToast } from '../../stores/feedbackStore';
+import { confirm, confirmDiscard, showToast } from '../../stores/feedbackStore';
 import { saveProduct, setProductDeleted } from '../../stores/stockStore';
 import { ProductFields } from './ProductFields';
 import { StockCountCard } from './StockCountCard';
@@ -35,7 +35,6 @@ function ProductForm({ navigation, product, name: typedName, catalogue }) {
   const finished = useRef(false);
   function finish(message) {
     finished.current = true;
-    shieldTaps();
     showToast({ message });
     navigation.goBack();
   }

@@ -16,11 +16,11 @@ function balanceCell(paise, word) {
   return html`<td class="number">${advance}${formatRupeesExact(Math.abs(paise))}</td>`;
 }
 
-function entryRow({ current, balancePaise }, { word, day }) {
+function entryRow({ current, balancePaise, billNumber }, { word, day }) {
   const { type, amountPaise, date, note, billId } = current;
   return html`<tr>
     <td class="nowrap">${day(date)}</td>
-    <td>${note ?? (billId && word('bill'))}</td>
+    <td>${note ?? (billId && `${word('bill')} ${billNumber ?? ''}`.trim())}</td>
     ${amountCell(type === 'credit' && amountPaise)} ${amountCell(type === 'payment' && amountPaise)}
     ${balanceCell(balancePaise, word)}
   </tr>`;

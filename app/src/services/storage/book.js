@@ -5,7 +5,7 @@ import { asPulled, asWithdrawn } from './contents.js';
 import { ignoreFailure } from './errors.js';
 import { idOf } from './items.js';
 import { khataActions } from './khataActions.js';
-import { readDues, readLines } from './ledgerPages.js';
+import { findLine, readDues, readLines } from './ledgerPages.js';
 import { createSaving, earlierCursor } from './saving.js';
 import { stockActions } from './stockActions.js';
 import { createSyncPort } from './syncPort.js';
@@ -16,6 +16,11 @@ function reads({ run, pages, contents, findRow, snapshots, showTable }) {
   return {
     readLedger: (customerId, options) =>
       run(async () => readLines(pages, (await findRow('customers', customerId))?.history, options)),
+
+    readLine: (entry) =>
+      run(async () =>
+        findLine(pages, (await findRow('customers', entry.customerId))?.history, entry),
+      ),
 
     readDues: (today) =>
       run(async () => {

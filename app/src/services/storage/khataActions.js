@@ -1,6 +1,6 @@
 import { stampAfter } from '@kirana/core/dates';
 import { changesAnything, newEntry, revisionOf } from '@kirana/core/entries';
-import { newId } from '@kirana/core/ids';
+import { derivedId, newId } from '@kirana/core/ids';
 import { originalIdOf } from '@kirana/core/ledger';
 import { BookError } from './errors.js';
 import { findLine, readLastWrittenAt } from './ledgerPages.js';
@@ -101,7 +101,10 @@ export function khataActions({ writer, saving, clock }) {
         };
         return together({
           removal: await revising(entry, removalId, { deleted: true }),
-          addition: await entering(additionId, moved, () => moved),
+          original: await entering(additionId, moved, () => moved),
+          // Another phone may have made the same move, whose copy of that id would stay. This
+          // revision lets the later move settle the addition, as it does the removal.
+          addition: await revising(moved, derivedId(removalId, 'addition'), {}),
         });
       }),
 

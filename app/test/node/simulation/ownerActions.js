@@ -120,9 +120,19 @@ export const OWNER_ACTIONS = {
     if (!entry || entry.deleted) return undefined;
     const [removalId, additionId] = [random.id(), random.id()];
     const toCustomerId = random.pick(state.customers).id;
+    const addition = originalOf(
+      { ...entry, id: additionId, customerId: toCustomerId },
+      stampAfter(entry, now),
+    );
     const entries = [
       revisionOf(entry, removalId, { deleted: true }, now),
-      originalOf({ ...entry, id: additionId, customerId: toCustomerId }, now),
+      addition,
+      {
+        ...addition,
+        id: derivedId(removalId, 'addition'),
+        revises: additionId,
+        stamp: addition.stamp + 1,
+      },
     ];
     return planOf(additionId, { entries }, (book) =>
       book.moveEntry({ removalId, additionId, entry, toCustomerId }),

@@ -65,12 +65,12 @@ export function CustomerScreen({ navigation, route }) {
         </Row>
       }
     >
-      <SyncBanner style={styles.banner} />
       <BalanceCard
         customer={customer}
         onStatement={() => navigation.navigate('Statement', { customerId })}
       />
       <LedgerList customer={customer} withDeleted={withDeleted} onOpenLine={open} />
+      <SyncBanner style={styles.banner} />
       {newType && (
         <NewEntrySheet customerId={customerId} type={newType} onClose={() => setNewType(null)} />
       )}

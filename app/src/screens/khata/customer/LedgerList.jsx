@@ -78,7 +78,11 @@ export function LedgerList({ customer, withDeleted, onOpenLine }) {
       onEndReachedThreshold={1}
       onEndReached={() => ledger.data.hasMore && setLimit(ledger.data.lines.length * 2)}
       ListEmptyComponent={
-        <EmptyState icon="book-outline" title={t('entry.noneYet')} hint={t('entry.noneYetHint')} />
+        <EmptyState
+          icon="book-outline"
+          title={t(customer.revision ? 'entry.onlyDeleted' : 'entry.noneYet')}
+          hint={t(customer.revision ? 'entry.onlyDeletedHint' : 'entry.noneYetHint')}
+        />
       }
     />
   );

@@ -20,7 +20,7 @@ const tailOf = (text) =>
 export function AmountDisplay({ caption, draft, balanceBefore, error, children }) {
   const { t } = useTranslation();
   const { sum, type } = draft;
-  const isPlainNumber = /^[\d.]*$/.test(sum);
+  const isPlainNumber = /^[\d.,]*$/.test(sum);
   const figure = isPlainNumber ? `₹${groupedNumber(sum)}` : formatRupees(paiseOfSum(sum));
   // A sum's result may share its line with the offer of a whole rupee.
   const longestLarge = isPlainNumber ? 13 : 7;

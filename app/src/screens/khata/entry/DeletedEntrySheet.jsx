@@ -1,10 +1,13 @@
 import { newId } from '@kirana/core/ids';
+import { movedTo } from '@kirana/core/moves';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../../components/modals/Sheet';
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice } from '../../../components/ui/ErrorNotice';
+import { Notice } from '../../../components/ui/Notice';
 import { useTask } from '../../../hooks/useTask';
+import { useBookStore } from '../../../stores/bookStore';
 import { changeEntry } from '../../../stores/khataEntries';
 import { EntryHistory } from './EntryHistory';
 
@@ -16,7 +19,11 @@ export function DeletedEntrySheet({ customer, line, onClose }) {
     onClose();
   });
 
-  const footer = (
+  // Restoring an entry that was moved would count it under both customers.
+  const holder = useBookStore((state) => movedTo(line.current, state.customers));
+  const footer = holder ? (
+    <Notice testID="entry-held" message={t('entry.moveBackHint', { name: holder.name })} />
+  ) : (
     <>
       <ErrorNotice error={restoring.error} />
       <Button

@@ -1,5 +1,5 @@
 import { changesAnything } from '@kirana/core/entries';
-import { balanceApartFrom, draftOfEntry, readDraft } from '@kirana/core/entryDraft';
+import { balanceApartFrom, readDraft } from '@kirana/core/entryDraft';
 import { newId } from '@kirana/core/ids';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,28 +16,24 @@ import { colors } from '../../../theme';
 import { TONE_OF_TYPE } from '../tones';
 import { EntryHistory } from './EntryHistory';
 import { EntrySheet } from './EntrySheet';
+import { useLiveDraft } from './useLiveDraft';
 
 /** Edits, deletes or moves a line of `customer`, and shows its earlier values. */
-export function EditEntrySheet({ customer, line, onClose }) {
+export function EditEntrySheet({ customer, line: opened, onClose }) {
   const { t } = useTranslation();
-  const entry = line.current;
-  const [ids] = useState(() => ({ revision: newId(), addition: newId() }));
-  const [draft, setDraft] = useState(() => draftOfEntry(entry));
+  const [id] = useState(newId);
+  const { line, draft, setDraft } = useLiveDraft(opened, customer.revision);
   const [moving, setMoving] = useState(false);
+  const entry = line.current;
   const edits = readDraft(draft).value;
 
   const saving = useTask(async (changes, toCustomerId) => {
+    if (entry.deleted && !changes.deleted) throw Object.assign(new Error(), { code: 'entry_gone' });
     if (toCustomerId) {
-      await moveEntry({
-        removalId: ids.revision,
-        additionId: ids.addition,
-        entry,
-        toCustomerId,
-        changes,
-      });
+      await moveEntry({ id, line, toCustomerId, changes });
       await modalGone();
     } else if (changesAnything(entry, changes)) {
-      await changeEntry({ id: ids.revision, entry, changes });
+      await changeEntry({ id, entry, changes });
     }
     onClose();
   });
@@ -92,7 +88,7 @@ export function EditEntrySheet({ customer, line, onClose }) {
         <CustomerPicker
           title={t('entry.moveTo')}
           exceptId={customer.id}
-          onPick={({ id }) => saving.run(edits, id)}
+          onPick={(picked) => saving.run(edits, picked.id)}
           onClose={() => setMoving(false)}
         />
       )}

@@ -27,13 +27,13 @@ const ROOMY_WINDOW_HEIGHT = 700;
 // A browser reports no keyboard; its window just becomes this short.
 const KEYBOARD_WINDOW_HEIGHT = 480;
 
-/** "Ramesh · …3210": the last digits tell namesakes apart. */
-export const nameWithDigits = ({ name, phone }) => (phone ? `${name} · …${phone.slice(-4)}` : name);
+/** "Ramesh · ••3210": the last digits tell namesakes apart. */
+const nameWithDigits = ({ name, phone }) => (phone ? `${name} · ••${phone.slice(-4)}` : name);
 
 /**
  * The keypad sheet for a new or an edited entry. It shows `draft` and changes it with `setDraft`;
- * `task` is a useTask, run with the entry's fields on Save. `lead` takes the place of the words that name the
- * kind of entry, and children follow the note.
+ * `task` is a useTask, run with the entry's fields on Save. `lead` takes the place of the words
+ * that name the kind of entry, and children follow the note.
  */
 export function EntrySheet({
   customer,
@@ -70,14 +70,14 @@ export function EntrySheet({
 
   const footer = (
     <>
-      <ErrorNotice error={task.error} />
+      <ErrorNotice error={parseNote(draft.note).error ?? task.error} />
       {!(writingNote && keyboardUp) && (
         <Keypad roomy={height >= ROOMY_WINDOW_HEIGHT} onKey={press} onClear={clear} />
       )}
       <Button
         testID="entry-save"
         tone={TONE_OF_TYPE[draft.type]}
-        label={t(`entry.save.${draft.type}`)}
+        label={t(lead ? 'common.save' : `entry.save.${draft.type}`)}
         onPress={save}
       />
     </>
@@ -104,7 +104,6 @@ export function EntrySheet({
           placeholder={t('entry.note')}
           enterKeyHint="done"
           value={draft.note}
-          error={parseNote(draft.note).error}
           onChangeText={(note) => setDraft((current) => ({ ...current, note }))}
           onFocus={() => setWritingNote(true)}
           onBlur={() => setWritingNote(false)}

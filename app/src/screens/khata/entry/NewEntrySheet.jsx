@@ -5,7 +5,7 @@ import { formatRupees } from '@kirana/core/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTask } from '../../../hooks/useTask';
-import { todayInIndia } from '../../../hooks/useToday';
+import { useToday } from '../../../hooks/useToday';
 import { dayInSentence, formatMoment } from '../../../i18n/format';
 import { useBookStore } from '../../../stores/bookStore';
 import { recordEntry } from '../../../stores/khataEntries';
@@ -13,10 +13,9 @@ import { customerById } from '../../../stores/khataStore';
 import { EntrySheet } from './EntrySheet';
 
 /** "Last: Got ₹500, today 7:42 pm". A back-dated entry's time would mislead, so it is left out. */
-function lastEntryText(entry, t) {
+function lastEntryText(entry, t, today) {
   if (!entry) return t('entry.noneYet');
   const { type, amountPaise, date, createdAt } = entry;
-  const today = todayInIndia();
   return t('entry.last', {
     what: t(`entry.did.${type}`, { amount: formatRupees(amountPaise) }),
     when:
@@ -26,15 +25,21 @@ function lastEntryText(entry, t) {
   });
 }
 
-export function NewEntrySheet({ customerId, type, onSaved, onClose }) {
+export function NewEntrySheet({ customerId, type, onClose }) {
   const { t } = useTranslation();
   const [id] = useState(newId);
-  const [draft, setDraft] = useState(() => blankDraft(type, todayInIndia()));
+  const today = useToday();
+  const [draft, setDraft] = useState(() => blankDraft(type, today));
+  // A sheet left open overnight still means today.
+  const [lastToday, setLastToday] = useState(today);
+  if (today !== lastToday) {
+    setLastToday(today);
+    if (draft.date === lastToday) setDraft({ ...draft, date: today });
+  }
   const customer = useBookStore(customerById(customerId));
 
   const saving = useTask(async (fields) => {
     await recordEntry({ ...fields, id, customerId });
-    onSaved?.();
     onClose();
   });
 
@@ -42,7 +47,7 @@ export function NewEntrySheet({ customerId, type, onSaved, onClose }) {
   return (
     <EntrySheet
       customer={customer}
-      subtitle={lastEntryText(customer.lastEntry, t)}
+      subtitle={lastEntryText(customer.lastEntry, t, today)}
       balanceBefore={customer.balancePaise}
       draft={draft}
       setDraft={setDraft}

@@ -41,7 +41,7 @@ export const CustomerRow = memo(function CustomerCard({ customer, onOpen, onEnte
       style={({ pressed }) => [styles.card, (pressed || inSpotlight) && styles.lit]}
     >
       <Touchable style={styles.heading} onPress={open}>
-        <AppText variant="h5" numberOfLines={1} style={styles.name}>
+        <AppText variant="h5" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
         <Balance variant="label" paise={balancePaise} align="right" style={styles.balance} />

@@ -1,12 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MenuSheet } from '../../../components/modals/MenuSheet';
 import { Header } from '../../../components/navigation/Header';
 import { SyncStatus } from '../../../components/sync/SyncStatus';
+import { Notice } from '../../../components/ui/Notice';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
+import { useTask } from '../../../hooks/useTask';
 import { useBookStore } from '../../../stores/bookStore';
 import { showError } from '../../../stores/feedbackStore';
 import { exportKhata } from '../../../stores/khataSharing';
+import { space } from '../../../theme';
 import { KhataTotal } from './KhataTotal';
 
 export function KhataHeader({ onRefresh }) {
@@ -17,6 +21,8 @@ export function KhataHeader({ onRefresh }) {
   // With the search keyboard up, the total gives its room to the matches.
   const keyboardShown = useKeyboardShown();
 
+  const exporting = useTask(() => exportKhata().catch(showError));
+
   const menu = [
     { testID: 'sync-now', icon: 'sync-outline', label: t('khata.syncNow'), onPress: onRefresh },
     {
@@ -25,7 +31,7 @@ export function KhataHeader({ onRefresh }) {
       label: t('khata.export'),
       caption: complete ? null : t('errors.book_incomplete'),
       disabled: !complete,
-      onPress: () => exportKhata().catch(showError),
+      onPress: exporting.run,
     },
   ];
 
@@ -43,9 +49,21 @@ export function KhataHeader({ onRefresh }) {
       ]}
     >
       {!keyboardShown && <KhataTotal />}
+      {exporting.busy && (
+        <Notice
+          testID="exporting"
+          icon="hourglass-outline"
+          message={t('khata.exporting')}
+          style={styles.notice}
+        />
+      )}
       {menuOpen && (
         <MenuSheet title={t('tabs.khata')} items={menu} onClose={() => setMenuOpen(false)} />
       )}
     </Header>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.lg, marginBottom: space.md },
+});

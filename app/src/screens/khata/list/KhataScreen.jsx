@@ -1,5 +1,5 @@
 import { fieldsOfSearch } from '@kirana/core/customerForm';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
@@ -8,7 +8,7 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchBox } from '../../../components/ui/SearchBox';
 import { useTask } from '../../../hooks/useTask';
-import { rearrangeKhata } from '../../../stores/khataStore';
+import { onKhataSave, rearrangeKhata } from '../../../stores/khataStore';
 import { syncNow } from '../../../stores/syncStore';
 import { space } from '../../../theme';
 import { CustomerFormSheet } from '../CustomerFormSheet';
@@ -24,7 +24,9 @@ export function KhataScreen({ navigation }) {
   const [entering, setEntering] = useState(null);
   const [adding, setAdding] = useState(null);
   const query = typed.trim();
-  const clearSearch = () => setTyped('');
+
+  // The search has done its job once something is saved, here or on the customer's page.
+  useEffect(() => onKhataSave(() => setTyped('')), []);
 
   const refresh = useTask(async () => {
     await syncNow();
@@ -54,7 +56,6 @@ export function KhataScreen({ navigation }) {
         />
       }
     >
-      <SyncBanner style={styles.banner} />
       <Row style={styles.searchRow}>
         <SearchBox
           testID="khata-search"
@@ -75,14 +76,13 @@ export function KhataScreen({ navigation }) {
           <NoCustomers query={query} onAddTyped={() => setAdding(fieldsOfSearch(query))} />
         }
       />
-      {entering && (
-        <NewEntrySheet {...entering} onSaved={clearSearch} onClose={() => setEntering(null)} />
-      )}
+      {/* Below the list, so that its coming and going moves no row. */}
+      <SyncBanner style={styles.banner} />
+      {entering && <NewEntrySheet {...entering} onClose={() => setEntering(null)} />}
       {adding && (
         <CustomerFormSheet
           inBulk
           initial={adding}
-          onSaved={clearSearch}
           onPickExisting={openCustomer}
           onClose={() => setAdding(null)}
         />

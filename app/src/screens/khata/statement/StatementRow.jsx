@@ -6,6 +6,11 @@ import { Row } from '../../../components/ui/Row';
 import { balanceText, formatDay } from '../../../i18n/format';
 import { colors, space, tones } from '../../../theme';
 import { TONE_OF_TYPE } from '../tones';
+import { useBillLabel } from '../useBillLabel';
+
+function BillLabel({ entry }) {
+  return useBillLabel(entry);
+}
 
 export function StatementRow({ line }) {
   const { t } = useTranslation();
@@ -16,7 +21,7 @@ export function StatementRow({ line }) {
         <AppText variant="label">{formatDay(date, t, { year: true })}</AppText>
         {note || billId ? (
           <AppText variant="small" color={colors.label}>
-            {note || t('tabs.bill')}
+            {note || <BillLabel entry={line.current} />}
           </AppText>
         ) : null}
       </View>
