@@ -9,8 +9,7 @@ const MOST_ANDROID_BYTES = 4_500_000;
 const folder = mkdtempSync(path.join(tmpdir(), 'kirana-bundles-'));
 process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
 
-// With source maps Hermes leaves its debug tables out of the bytecode, as in a release build.
-const options = ['-p', 'android', '-p', 'ios', '--source-maps', '--output-dir', folder];
+const options = ['-p', 'android', '-p', 'ios', '--output-dir', folder];
 const exported = await runExpo(['export', ...options]);
 if (!exported) fail('The phone bundles could not be built.');
 

@@ -11,6 +11,8 @@ test('every usual spelling of a mobile number gives its ten digits', () => {
     '+91 98765-43210',
     '919876543210',
     '0091 9876543210',
+    '(+91) 98765–43210',
+    '+91 (0) 98765.43210',
     '९८७६५४३२१०',
     '\u202a+91 98765 43210\u202c',
   ]) {
@@ -24,6 +26,7 @@ test('anything else is refused with its cause', () => {
     [' ', 'mobile_empty'],
     ['987654321', 'mobile_length'],
     ['98765432101', 'mobile_length'],
+    ['+91 98765432', 'mobile_length'],
     ['ramesh', 'mobile_length'],
     ['1234567890', 'mobile_first_digit'],
     ['+1 415 555 2671', 'mobile_not_indian'],

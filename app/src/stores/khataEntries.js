@@ -2,6 +2,7 @@ import { newId } from '@kirana/core/ids';
 import { originalIdOf } from '@kirana/core/ledger';
 import { formatRupees } from '@kirana/core/money';
 import { idsOfMove, removalIdOfUndo } from '@kirana/core/moves';
+import { firstDayOf, statementOf } from '@kirana/core/statement';
 import { shortened } from '@kirana/core/text';
 import { i18n } from '../i18n';
 import { balanceText } from '../i18n/format';
@@ -71,6 +72,11 @@ export async function moveEntry({ id, line, toCustomerId, changes }) {
 
 export const readLedger = async (customerId, options) =>
   currentBook().readLedger(customerId, options);
+
+export async function readStatement(customerId, choice, today) {
+  const { lines, balancePaise } = await readLedger(customerId, { from: firstDayOf(choice, today) });
+  return statementOf(lines, choice, today, balancePaise);
+}
 
 export const readLine = async (entry) => currentBook().readLine(entry);
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { daysBetween, shiftDay } from '@kirana/core/dates';
-import { statementOf } from '@kirana/core/statement';
+import { firstDayOf, statementOf } from '@kirana/core/statement';
 import fc from 'fast-check';
 import { aCustomer, anEntry, aShop, later, many } from '../../../backend/test/support/records.js';
 import { emptyPage } from '../../../backend/src/services/pullRules.js';
@@ -83,6 +83,14 @@ async function assertAgrees(phone, customerId, entries, limit) {
   const lines = await phone.lines(customerId);
   assert.deepEqual(rowsOf(lines), rows);
   assert.equal(statementOf(lines, { period: 'all' }, TODAY).closingPaise, balance);
+  for (const period of ['thisMonth', 'lastMonth']) {
+    const from = firstDayOf({ period }, TODAY);
+    const part = await phone.book.readLedger(customerId, { from });
+    assert.deepEqual(
+      statementOf(part.lines, { period }, TODAY, part.balancePaise),
+      statementOf(lines, { period }, TODAY),
+    );
+  }
   const newest = await phone.book.readLedger(customerId, { limit });
   assert.deepEqual(rowsOf(newest.lines), rows.slice(0, limit));
   assert.equal(newest.hasMore, rows.length > limit);

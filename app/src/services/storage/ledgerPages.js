@@ -88,11 +88,21 @@ export const readLedgerSummary = async (pages, tree) => ({
   dueSince: await readDueSince(pages, tree),
 });
 
-export async function readLines(pages, tree, { limit = Infinity, withDeleted = false } = {}) {
-  const wants = withDeleted ? () => true : isLive;
+/** The newest lines, up to `limit` and back to the day `from`, and the balance after them all. */
+export async function readLines(
+  pages,
+  tree,
+  { limit = Infinity, withDeleted = false, from = '' } = {},
+) {
+  const wants = (part) => part.to >= from && (withDeleted || isLive(part));
   const lines = await ledgerTree.newest(pages, tree, { wants, limit });
   const total = (withDeleted ? tree?.count : tree?.live) ?? 0;
-  return { lines: withRunningBalances(lines, tree?.sum), hasMore: total > lines.length };
+  const balancePaise = tree?.sum ?? 0;
+  return {
+    lines: withRunningBalances(lines, balancePaise),
+    balancePaise,
+    hasMore: total > lines.length,
+  };
 }
 
 export const findLine = (pages, tree, entry) => ledgerTree.find(pages, tree, keyOfEntry(entry));

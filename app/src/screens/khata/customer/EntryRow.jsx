@@ -13,6 +13,14 @@ import { Balance } from '../Balance';
 import { TONE_OF_TYPE } from '../tones';
 import { EntryMarks } from './EntryMarks';
 
+// Each read wraps the lines anew, so without this a save would redraw every row.
+const showsTheSame = (a, b) =>
+  a.line.current === b.line.current &&
+  a.line.earlier === b.line.earlier &&
+  a.line.balancePaise === b.line.balancePaise &&
+  a.today === b.today &&
+  a.onPress === b.onPress;
+
 /** One line of a customer's khata: date over note, and amount over the balance it left. */
 export const EntryRow = memo(function Line({ line, today, onPress }) {
   const { t } = useTranslation();
@@ -69,7 +77,7 @@ export const EntryRow = memo(function Line({ line, today, onPress }) {
       {note ? marks : null}
     </Touchable>
   );
-});
+}, showsTheSame);
 
 const styles = StyleSheet.create({
   row: {

@@ -4,6 +4,9 @@ import { useKhataStore } from '../../../stores/khataStore';
 import { CustomerRow } from './CustomerRow';
 import { useKhataRows } from './useKhataRows';
 
+// Every keystroke redraws all the mounted rows, and matches are seldom scrolled far.
+const SEARCH_DRAW_DISTANCE = 40;
+
 /** A search starts at its best match, and clearing it returns to where the list stood. */
 function useKeptPlace(list, query) {
   const offset = useRef(0);
@@ -38,6 +41,13 @@ export function CustomerList({ query, onOpen, onEnter, ...listProps }) {
   );
 
   return (
-    <List ref={list} data={rows} renderItem={renderItem} onScroll={notePlace} {...listProps} />
+    <List
+      ref={list}
+      data={rows}
+      renderItem={renderItem}
+      onScroll={notePlace}
+      drawDistance={query ? SEARCH_DRAW_DISTANCE : undefined}
+      {...listProps}
+    />
   );
 }

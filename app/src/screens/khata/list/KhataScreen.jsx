@@ -1,5 +1,5 @@
 import { fieldsOfSearch } from '@kirana/core/customerForm';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
@@ -8,7 +8,7 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchBox } from '../../../components/ui/SearchBox';
 import { useTask } from '../../../hooks/useTask';
-import { onKhataSave, rearrangeKhata } from '../../../stores/khataStore';
+import { rearrangeKhata } from '../../../stores/khataStore';
 import { syncNow } from '../../../stores/syncStore';
 import { space } from '../../../theme';
 import { CustomerFormSheet } from '../CustomerFormSheet';
@@ -17,16 +17,14 @@ import { CustomerList } from './CustomerList';
 import { KhataHeader } from './KhataHeader';
 import { KhataViewButton } from './KhataViewButton';
 import { NoCustomers } from './NoCustomers';
+import { useSearchUntilSave } from './useSearchUntilSave';
 
 export function KhataScreen({ navigation }) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useSearchUntilSave(navigation);
   const [entering, setEntering] = useState(null);
   const [adding, setAdding] = useState(null);
   const query = typed.trim();
-
-  // The search has done its job once something is saved, here or on the customer's page.
-  useEffect(() => onKhataSave(() => setTyped('')), []);
 
   const refresh = useTask(async () => {
     await syncNow();

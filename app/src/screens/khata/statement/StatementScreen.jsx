@@ -1,6 +1,6 @@
 import { monthRange } from '@kirana/core/dates';
-import { STATEMENT_PERIODS, statementOf } from '@kirana/core/statement';
-import { useCallback, useMemo, useState } from 'react';
+import { STATEMENT_PERIODS } from '@kirana/core/statement';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateRangeFields } from '../../../components/modals/DateRangeFields';
@@ -16,7 +16,7 @@ import { useRead } from '../../../hooks/useRead';
 import { useTask } from '../../../hooks/useTask';
 import { useToday } from '../../../hooks/useToday';
 import { useBookStore } from '../../../stores/bookStore';
-import { readLedger } from '../../../stores/khataEntries';
+import { readStatement } from '../../../stores/khataEntries';
 import { shareStatement } from '../../../stores/khataSharing';
 import { customerById } from '../../../stores/khataStore';
 import { space } from '../../../theme';
@@ -35,14 +35,11 @@ export function StatementScreen({ navigation, route }) {
     from: monthRange(today).from,
     to: today,
   });
-  const ledger = useRead(
-    useCallback(() => readLedger(customerId), [customerId]),
+  const reading = useRead(
+    useCallback(() => readStatement(customerId, choice, today), [customerId, choice, today]),
     customer?.revision,
   );
-  const statement = useMemo(
-    () => complete && ledger.data && statementOf(ledger.data.lines, choice, today),
-    [complete, ledger.data, choice, today],
-  );
+  const statement = complete && reading.data;
   const sharing = useTask(() => shareStatement(customer, statement));
 
   if (!customer) return <MissingCustomer onBack={navigation.goBack} />;
@@ -88,7 +85,7 @@ export function StatementScreen({ navigation, route }) {
             icon="share-social-outline"
             label={t('common.sharePdf')}
             busy={sharing.busy}
-            disabled={!statement}
+            disabled={!statement || reading.loading}
             onPress={sharing.run}
           />
         </>
@@ -104,7 +101,7 @@ export function StatementScreen({ navigation, route }) {
           }
         />
       ) : (
-        <ReadPending {...ledger} />
+        <ReadPending {...reading} />
       )}
     </Screen>
   );
