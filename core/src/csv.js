@@ -3,16 +3,7 @@ import { compareText, isListed } from './ledger.js';
 import { formatMobile } from './mobile.js';
 import { rupeesAsDecimal } from './money.js';
 
-export const KHATA_COLUMNS = [
-  'customer',
-  'phone',
-  'date',
-  'note',
-  'gave',
-  'got',
-  'balance',
-  'balanceNow',
-];
+const KHATA_COLUMNS = ['customer', 'phone', 'date', 'note', 'gave', 'got', 'balance', 'balanceNow'];
 
 // Without it Excel reads the file in the computer's old code page and garbles Indian scripts.
 const BYTE_ORDER_MARK = '\ufeff';

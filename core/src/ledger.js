@@ -8,7 +8,7 @@ export const originalIdOf = (entry) => entry.revises ?? entry.id;
 const compareVersions = (a, b) => compareText(a.updatedAt, b.updatedAt) || compareText(a.id, b.id);
 
 /** Oldest first: by date, then by when the original was written, then by its id. */
-export const compareLines = (a, b) =>
+const compareLines = (a, b) =>
   compareText(a.current.date, b.current.date) ||
   compareText(a.current.createdAt, b.current.createdAt) ||
   compareText(a.id, b.id);

@@ -16,7 +16,7 @@ export function newerRecord(held, incoming) {
 }
 
 /** A saved bill changes only from active to cancelled, whatever the stamps say. */
-export const cancelledIfEither = (held, incoming) =>
+const cancelledIfEither = (held, incoming) =>
   held.status === 'active' && incoming.status === 'cancelled'
     ? { ...held, status: 'cancelled', updatedAt: incoming.updatedAt }
     : held;

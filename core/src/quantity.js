@@ -3,7 +3,7 @@ import { MAX_LINE_QTY, MAX_STOCK_QTY } from './limits.js';
 
 export const UNITS = ['pcs', 'kg', 'g', 'l', 'ml', 'pack'];
 
-export const takesDecimals = (unit) => unit === 'kg' || unit === 'l';
+const takesDecimals = (unit) => unit === 'kg' || unit === 'l';
 
 // Quantities travel as decimals and are added and multiplied as whole thousandths.
 export const toThousandths = (qty) => Math.round(qty * 1000);

@@ -37,7 +37,7 @@ const quantity = (least, most) =>
   );
 
 export const idSchema = matching(/^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
-export const stampSchema = z.iso.datetime({ precision: 3 });
+const stampSchema = z.iso.datetime({ precision: 3 });
 
 const name = text(MAX_NAME_LENGTH).check(z.regex(/\S/));
 const address = text(MAX_ADDRESS_LENGTH);

@@ -5,7 +5,7 @@ import { RECORD_KINDS } from '@kirana/core/records';
 
 // Valid records in wire form. Each takes the fields that a test cares about.
 
-export const AT = '2027-01-05T10:00:00.123Z';
+const AT = '2027-01-05T10:00:00.123Z';
 export const later = (ms) => toStamp(Date.parse(AT) + ms);
 export const many = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 export const idsOf = (records) => records.map((record) => record.id).sort();

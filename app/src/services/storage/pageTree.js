@@ -51,7 +51,7 @@ export const byNewestKey = (a, b) => compareText(b.first, a.first);
 
 // Parts never overlap in keys, so a page sorts ahead of every item that is not inside it and that
 // one of its own could precede.
-export const byNewestDate = (a, b) => compareText(b.to, a.to) || byNewestKey(a, b);
+const byNewestDate = (a, b) => compareText(b.to, a.to) || byNewestKey(a, b);
 
 /**
  * `keyOf(item)` never changes for an item. `figuresOf(item)` gives its dates and sums. A page holds

@@ -4,7 +4,7 @@ import { BookError } from './errors.js';
 
 // The root is the one value that is ever overwritten. Writing it is what makes new pages count.
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 const ROOT_KEY = 'root';
 // An empty file that outlives a reset of the key-value store, and so gives it away.

@@ -1,6 +1,6 @@
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
-export class Crash extends Error {}
+class Crash extends Error {}
 
 const bytesOf = (text) => Buffer.byteLength(text);
 

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     minHeight: 56,
-    borderBottomWidth: 1,
+    borderTopWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
