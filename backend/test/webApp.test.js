@@ -65,5 +65,5 @@ test('a pull is compressed, never cached, and readable from another origin', asy
   assert.equal(JSON.parse(gunzipSync(bytes)).customers.length, 50);
   assert.equal(headers['cache-control'], 'no-store');
   assert.equal(headers['access-control-allow-origin'], '*');
-  assert.equal(headers['access-control-expose-headers'], 'Retry-After');
+  assert.equal(headers['access-control-expose-headers'], 'Date,Retry-After');
 });
