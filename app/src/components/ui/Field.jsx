@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { errorText } from '../../i18n/format';
-import { colors, radius, space, tones, TOUCH_SIZE } from '../../theme';
+import { colors, radius, space, TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 /** A label above a control, and below it the words for `error` (a code), or else the hint. */
 export function Field({ label, hint, error, style, children }) {
-  const { t } = useTranslation();
   return (
     <View style={[styles.field, style]}>
       {label ? (
@@ -15,16 +13,7 @@ export function Field({ label, hint, error, style, children }) {
         </AppText>
       ) : null}
       {children}
-      {error ? (
-        <AppText
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="small"
-          color={tones.danger.text}
-        >
-          {errorText(error, t)}
-        </AppText>
-      ) : null}
+      {error ? <FieldError error={error} /> : null}
       {hint && !error ? (
         <AppText variant="caption" color={colors.muted}>
           {hint}

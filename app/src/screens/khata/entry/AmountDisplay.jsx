@@ -4,8 +4,8 @@ import { formatRupees } from '@kirana/core/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
+import { FieldError } from '../../../components/ui/FieldError';
 import { Row } from '../../../components/ui/Row';
-import { errorText } from '../../../i18n/format';
 import { colors, space, tones } from '../../../theme';
 import { Balance } from '../Balance';
 import { TONE_OF_TYPE } from '../tones';
@@ -49,14 +49,7 @@ export function AmountDisplay({ caption, draft, balanceBefore, error, children }
         {children}
       </Row>
       {error ? (
-        <AppText
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="small"
-          color={tones.danger.text}
-        >
-          {errorText(error, t)}
-        </AppText>
+        <FieldError error={error} />
       ) : (
         <Row wrap gap={space.xs}>
           <AppText variant="small" color={colors.muted}>
